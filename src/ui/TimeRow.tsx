@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import type { SubjectColour } from '../theme/subjectColours'
+import { sizes, spacing } from '../theme/tokens'
+import { maxFontScales } from '../theme/typography'
+import { ListRow } from './ListRow'
+import type { RowContentProps } from './RowLayout'
+import { SubjectStripe } from './SubjectStripe'
+import { Text } from './Text'
+
+type TimeRowProps = RowContentProps & {
+  start: string
+  end: string
+  colour: SubjectColour
+  chevron?: boolean
+  testID?: string
+  children?: ReactNode
+}
+
+export function TimeRow({ start, end, colour, testID, children, ...props }: TimeRowProps) {
+  const leading = (
+    <>
+      <View style={styles.times}>
+        <Text variant="label" tabular maxFontSizeMultiplier={maxFontScales.constrained}>
+          {start}
+        </Text>
+        <Text variant="caption" weight="medium" tone="muted" tabular maxFontSizeMultiplier={maxFontScales.constrained}>
+          {end}
+        </Text>
+      </View>
+      <SubjectStripe colour={colour} />
+    </>
+  )
+
+  return (
+    <View testID={testID}>
+      <ListRow {...props} leading={leading} />
+      {children ? <View style={styles.details}>{children}</View> : null}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  times: { minWidth: sizes.timeColumn },
+  details: { gap: spacing.sm, paddingBottom: spacing.md },
+})
