@@ -1,4 +1,4 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { useContext } from 'react'
 import { View } from 'react-native'
 
@@ -12,11 +12,11 @@ import { Text } from '../ui/Text'
 export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles()
   const { colors } = useTheme()
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext)
+  const reportLayout = useContext(TabBarLayoutCallbackContext)
 
   return (
     <View
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
       <View role="tablist" style={styles.bar}>

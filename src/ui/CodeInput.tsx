@@ -2,7 +2,7 @@ import { useState, type Ref } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 
 import { useTheme } from '../theme/ThemeProvider'
-import { spacing } from '../theme/tokens'
+import { radii, spacing } from '../theme/tokens'
 import { maxFontScales, typography } from '../theme/typography'
 import { ErrorMessage } from './ErrorMessage'
 import { Text } from './Text'
@@ -79,6 +79,6 @@ export function CodeInput({ label, value, onChangeText, onComplete, error, ...pr
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   cells: { flexDirection: 'row', gap: spacing.sm },
-  cell: { flex: 1, justifyContent: 'center', paddingHorizontal: 0 },
+  cell: { flex: 1, justifyContent: 'center', paddingHorizontal: 0, borderRadius: radii.md },
   input: { opacity: INPUT_OPACITY, color: 'transparent', fontSize: typography.body.fontSize },
 })

@@ -50,7 +50,7 @@ export function ListScreen<Item>({
         )}
         renderSectionHeader={({ section }) =>
           section.title ? (
-            <View style={styles.block}>
+            <View style={section.trailing ? styles.labelWithAction : styles.block}>
               <SectionLabel title={section.title} trailing={section.trailing} />
             </View>
           ) : null
@@ -66,4 +66,5 @@ export function ListScreen<Item>({
 
 const styles = StyleSheet.create({
   block: { gap: spacing.md, paddingBottom: spacing.md },
+  labelWithAction: { paddingBottom: spacing.xs },
 })

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createStylesHook } from '../theme/createStylesHook'
@@ -28,9 +28,12 @@ export function SheetPanel({ title, subtitle, onClose, footer, children }: Sheet
       keyboardVerticalOffset={-bottom}
       style={[styles.container, { paddingTop: top + spacing.xl }]}
     >
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: entranceStyle.opacity }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      </Animated.View>
+      <Animated.View
+        aria-hidden
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: entranceStyle.opacity }]}
+      />
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[styles.panel, { paddingBottom: bottom + spacing.lg }, entranceStyle]}
