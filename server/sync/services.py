@@ -1,0 +1,45 @@
+from typing import Any
+
+from django.shortcuts import get_object_or_404
+
+from accounts.models import User
+from accounts.selectors import load_account
+from core.transactions import read_from_one_snapshot
+from sync.cursor import Cursor
+from timetables.models import Enrollment, Timetable
+from timetables.selectors import load_timetables
+
+RECORD_FIELDS = ("slot_id", "date", "subject_id", "start", "end", "status", "logged_at")
+
+
+def read_cursor(user: User) -> Cursor:
+    """Costs one query, because the user's own revisions come with the row that authentication loads."""
+    revisions = list(Enrollment.objects.filter(user_id=user.id).values_list("timetable__revision", flat=True))
+    return Cursor(user.sync_epoch, len(revisions), user.account_revision, sum(revisions), user.record_revision)
+
+
+@read_from_one_snapshot()
+def load_changes(user: User, since: str) -> dict[str, Any]:
+    """Returns the fields of `SyncResultSerializer`."""
+    user = get_object_or_404(User, pk=user.pk)
+    current = read_cursor(user)
+    previous = Cursor.decode(since)
+    if previous and not previous.can_advance_to(current):
+        previous = None
+
+    has_timetable_changes = previous is None or previous.timetable_revision < current.timetable_revision
+    # A timetable's revision also covers its section's names and maintainers, which the account shows.
+    has_account_changes = (
+        has_timetable_changes or previous is None or previous.account_revision < current.account_revision
+    )
+    timetables = Timetable.objects.filter(enrollments__user=user).order_by("enrollments__id")
+    records = user.attendance_records.all()
+    if previous:
+        records = records.filter(revision__gt=previous.record_revision)
+    return {
+        "cursor": current.encode(),
+        "is_snapshot": previous is None,
+        "account": load_account(user) if has_account_changes else None,
+        "timetables": load_timetables(user, timetables) if has_timetable_changes else None,
+        "records": list(records.order_by("revision").values(*RECORD_FIELDS)),
+    }
