@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto'
+
+import { TextInput } from 'react-native'
+
+import { createFakePushGateway } from '../../dev/standIns/createFakePushGateway'
+import type { DateTimePickerProps, Services } from '../services/services'
+import { createMemoryKeyValueStore, createMemorySecretStore } from './memoryStores'
+
+/** `fireEvent.changeText(screen.getByTestId('picker'), value)` confirms `value`. */
+function TestDateTimePicker({ onConfirm }: DateTimePickerProps) {
+  return <TextInput testID="picker" onChangeText={onConfirm} />
+}
+
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  return {
+    apiBaseUrl: 'http://localhost',
+    keyValueStore: createMemoryKeyValueStore(),
+    secretStore: createMemorySecretStore(),
+    connectivity: createFixedConnectivity(false),
+    device: {
+      platform: 'ios',
+      appVersion: '1.0.0',
+      createUuid: randomUUID,
+      uses24HourClock: () => true,
+      playTapHaptic: jest.fn(),
+      openSystemSettings: jest.fn(async () => undefined),
+      applyTheme: jest.fn(),
+    },
+    DateTimePicker: TestDateTimePicker,
+    pushGateway: createFakePushGateway(),
+    imageSource: {} as Services['imageSource'],
+    fileSharer: { shareFile: jest.fn(async () => undefined) },
+    reportError: jest.fn(),
+    ...overrides,
+  }
+}
+
+export function createFixedConnectivity(isOnline: boolean): Services['connectivity'] {
+  return {
+    subscribe(listener) {
+      listener(isOnline)
+      return () => undefined
+    },
+  }
+}

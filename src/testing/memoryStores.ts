@@ -1,0 +1,19 @@
+import type { KeyValueStore, SecretStore } from '../services/services'
+
+export function createMemoryKeyValueStore(values = new Map<string, string>()): KeyValueStore {
+  return {
+    getAllKeys: async () => [...values.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null] as const),
+    multiSet: async (entries) => entries.forEach(([key, value]) => values.set(key, value)),
+    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+  }
+}
+
+export function createMemorySecretStore(): SecretStore {
+  const values = new Map<string, string>()
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  }
+}
