@@ -1,0 +1,9 @@
+import { GroupsAndElectivesScreen } from '../../screens/GroupsAndElectivesScreen'
+
+export type AccountParams = {
+  GroupsAndElectives: undefined
+}
+
+export const accountScreens = {
+  GroupsAndElectives: GroupsAndElectivesScreen,
+}
