@@ -1,0 +1,13 @@
+export { expect } from '@playwright/test'
+
+export * from './captureScreen'
+export * from './controls'
+export * from './dates'
+export { goOffline, goOnline, setClock } from './devices'
+export * from './fixtures'
+export * from './mailbox'
+export * from './records'
+export * from './sections'
+export { API_URL, SAMPLE_TIMETABLE_PATH } from './stack'
+export * from './timetables'
+export * from './users'
