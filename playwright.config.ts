@@ -17,7 +17,7 @@ const webServers: PlaywrightTestConfig['webServer'] = [
     name: 'API',
     command: [
       'dev/run-in-server.sh python manage.py prepare_database --recreate',
-      `dev/run-in-server.sh gunicorn config.wsgi --bind 127.0.0.1:${API_PORT} --threads 8`,
+      `dev/run-in-server.sh gunicorn config.wsgi --bind 127.0.0.1:${API_PORT} --threads 8 --no-control-socket`,
     ].join(' && '),
     env: serverEnvironment,
     url: `${API_URL}/health/ready`,
@@ -33,7 +33,11 @@ const webServers: PlaywrightTestConfig['webServer'] = [
   },
   {
     name: 'App',
-    command: `npx expo export dev --platform web --output-dir "${webDirectory}" && npx expo serve "${webDirectory}" --port ${WEB_PORT}`,
+    command: [
+      `npx expo export --platform web --output-dir "${webDirectory}"`,
+      `npx expo serve "${webDirectory}" --port ${WEB_PORT}`,
+    ].join(' && '),
+    cwd: 'dev',
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     url: WEB_URL,
     timeout: 600_000,
