@@ -1,0 +1,27 @@
+"""The stages between a page of text and its classes. They need no OCR model."""
+
+from recognition.content.entries import Entry, parse_cells
+from recognition.content.legend_reading import read_legend
+from recognition.content.resolution import resolve_legend
+from recognition.content.spelling import fold_spellings
+from recognition.layout.cells import Layout
+from recognition.layout.detection import detect_layouts
+from recognition.page import Page
+from recognition.review import is_class_timetable
+
+
+def interpret_page(page: Page) -> list[Entry]:
+    """Return the classes of the layout that explains the most of `page`, in order of weekday and time."""
+    candidates = [_read_layout(layout, page.text_height) for layout in detect_layouts(page) if layout.cells]
+    entries = max(candidates, key=len, default=[])
+    if not is_class_timetable(page, entries):
+        return []
+    return sorted(
+        entries,
+        key=lambda entry: (entry.cell.weekday, entry.cell.time.start if entry.cell.time else 0, entry.cell.period or 0),
+    )
+
+
+def _read_layout(layout: Layout, text_height: float) -> list[Entry]:
+    legend = read_legend(layout.outside_lines, text_height)
+    return resolve_legend(fold_spellings(parse_cells(layout.cells, legend), legend), legend)

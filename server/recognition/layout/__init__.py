@@ -1,0 +1,1 @@
+"""Stages that place the text of a `Page` on weekdays and times."""

@@ -1,0 +1,144 @@
+"""Interprets a page as a list in which every class states its own time range."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from itertools import pairwise
+
+from recognition.geometry import Span, group_aligned
+from recognition.layout.cells import PARAGRAPH_BREAK, Cell, Layout
+from recognition.page import Page, TextLine, enclose_lines, merge_rows
+from recognition.syntax.times import TimeRange, extract_time_range, find_times
+from recognition.syntax.weekdays import DATE_PATTERN, extract_day_code, parse_weekday_label
+
+MIN_RECORD_COUNT = 2
+
+
+@dataclass(frozen=True)
+class _Anchor:
+    """A time range. `line` covers its `source_lines` and holds the rest of their text."""
+
+    time: TimeRange
+    line: TextLine
+    source_lines: tuple[TextLine, ...]
+
+
+def detect_list_layout(page: Page) -> Layout:
+    anchors = _find_anchors(page)
+    rows = group_aligned(anchors, lambda anchor: anchor.line.box.y)
+    # Several ranges in one row are the headings or the cells of a grid.
+    if len(rows) < MIN_RECORD_COUNT or len(anchors) > 1.5 * len(rows):
+        return Layout((), page.lines)
+    anchors = [row[0] for row in rows]
+    anchor_lines = {line for anchor in anchors for line in anchor.source_lines}
+    day_lines = [line for line in page.lines if parse_weekday_label(line.text)]
+    other_lines = [line for line in page.lines if line not in anchor_lines]
+    cells: list[Cell] = []
+    for anchor, span in zip(anchors, _find_record_spans(page, anchors, day_lines), strict=True):
+        lines = [anchor.line, *(line for line in other_lines if span.contains(line.box.y.center))]
+        weekdays, lines = _extract_weekdays(anchor, lines)
+        weekdays = weekdays or _find_heading_weekday(anchor, day_lines)
+        text, box = _join_columns(lines), enclose_lines([anchor.line, *lines])
+        confidence = min(line.confidence for line in [anchor.line, *lines])
+        cells += [Cell(weekday, anchor.time, None, text, box, confidence=confidence) for weekday in weekdays]
+    return Layout(
+        tuple(cells),
+        tuple(line for line in page.lines if not any(cell.box.contains_center(line.box) for cell in cells)),
+    )
+
+
+def _find_anchors(page: Page) -> list[_Anchor]:
+    anchors: list[_Anchor] = []
+    used_lines: set[TextLine] = set()
+    timed_lines = [line for line in page.lines if find_times(line.text)]
+    for line in [
+        row_line
+        for row in group_aligned(timed_lines, lambda line: line.box.y)
+        for row_line in sorted(row, key=lambda line: line.box.x.start)
+    ]:
+        if line in used_lines:
+            continue
+        continuations = [
+            other for other in timed_lines if other not in used_lines and _can_continue(line, other, page.text_height)
+        ]
+        for source_lines in [(line,), *((line, other) for other in continuations)]:
+            time, text = extract_time_range(" ".join(source.text for source in source_lines))
+            if time:
+                anchors.append(
+                    _Anchor(time, replace(line, text=text.strip(), box=enclose_lines(source_lines)), source_lines)
+                )
+                used_lines.update(source_lines)
+                break
+    return anchors
+
+
+def _can_continue(line: TextLine, other: TextLine, text_height: float) -> bool:
+    """Return whether `other` may hold the end of a range that starts in `line`: to its right, or just below."""
+    is_beside = line.box.y.is_aligned_with(other.box.y) and other.box.x.start > line.box.x.start
+    is_below = (
+        line.box.x.is_aligned_with(other.box.x) and 0.5 < (other.box.y.center - line.box.y.center) / text_height < 2.5
+    )
+    return len(find_times(other.text)) == 1 and (is_beside or is_below)
+
+
+def _find_record_spans(page: Page, anchors: Sequence[_Anchor], day_lines: Sequence[TextLine]) -> list[Span]:
+    """Return the vertical extent of each anchor's record: between rules, or else between the widest gaps."""
+    spans = [anchor.line.box.y for anchor in anchors]
+    boundaries = [_find_widest_gap(page, Span(earlier.center, later.center)) for earlier, later in pairwise(spans)]
+    reach_above = min(span.start - boundary for span, boundary in zip(spans[1:], boundaries, strict=True))
+    reach_below = max(boundary - span.end for span, boundary in zip(spans, boundaries, strict=False))
+    edges = [spans[0].start - reach_above, *boundaries, spans[-1].end + reach_below]
+    records = []
+    for anchor, (start, end) in zip(anchors, pairwise(edges), strict=True):
+        cell = anchor.line.cell.y
+        is_own_cell = sum(cell.contains(span.center) for span in spans) == 1 and cell.length < 10 * page.text_height
+        records.append(cell if is_own_cell else Span(start, end).intersect(cell))
+    return records
+
+
+def _find_widest_gap(page: Page, span: Span) -> float:
+    rows = group_aligned(
+        (line for line in page.lines if span.expand(page.text_height).contains(line.box.y.center)),
+        lambda line: line.box.y,
+    )
+    gaps = [Span(enclose_lines(upper).y.end, enclose_lines(lower).y.start) for upper, lower in pairwise(rows)]
+    return max((gap for gap in gaps if span.contains(gap.center)), key=lambda gap: gap.length, default=span).center
+
+
+def _extract_weekdays(anchor: _Anchor, lines: list[TextLine]) -> tuple[tuple[int, ...], list[TextLine]]:
+    """Return the weekdays that the record itself names, and its other lines."""
+    weekdays, text = extract_day_code(anchor.line.text)
+    if weekdays:
+        return weekdays, [replace(anchor.line, text=text), *lines[1:]]
+    code_lines = [line for line in lines[1:] if _is_day_code(line.text)]
+    # A weekday on a row of its own is the heading of the records below it.
+    own_lines = [
+        line
+        for line in code_lines
+        if not parse_weekday_label(line.text)
+        or any(line.box.y.is_aligned_with(other.box.y) for other in lines if other is not line)
+    ]
+    weekdays = tuple(sorted({weekday for line in own_lines for weekday in extract_day_code(line.text)[0]}))
+    return weekdays, [line for line in lines if line not in code_lines and not parse_weekday_label(line.text)]
+
+
+def _is_day_code(text: str) -> bool:
+    weekdays, remaining_text = extract_day_code(DATE_PATTERN.sub("", text))
+    return bool(weekdays) and remaining_text.lower().strip(" :,-") in ("", "day", "days")
+
+
+def _find_heading_weekday(anchor: _Anchor, day_lines: Sequence[TextLine]) -> tuple[int, ...]:
+    """Return the weekday of the merged cell beside the anchor, or else of the nearest heading above it."""
+    center = anchor.line.box.y.center
+    beside = [
+        line
+        for line in day_lines
+        if line.cell.y.contains(center) and not line.cell.x.contains(anchor.line.box.x.center)
+    ]
+    above = sorted((line for line in day_lines if line.box.y.start < center), key=lambda line: line.box.y.start)
+    headings = beside if len(beside) == 1 else above[-1:]
+    return tuple(weekday for line in headings if (weekday := parse_weekday_label(line.text)))
+
+
+def _join_columns(lines: Sequence[TextLine]) -> str:
+    columns = group_aligned((line for line in lines if line.text), lambda line: line.box.x)
+    return PARAGRAPH_BREAK.join("\n".join(row.text for row in merge_rows(column)) for column in columns)

@@ -1,0 +1,144 @@
+"""Turns time headings into a mapping from page positions to times."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from itertools import pairwise
+from statistics import median
+
+import numpy as np
+
+from recognition.geometry import Axis, Span, enclose_spans
+from recognition.layout.bands import calculate_bands
+from recognition.layout.day_axis import DayAxis
+from recognition.layout.periods import Period, read_period_times, repair_periods
+from recognition.layout.time_headings import find_numbered_headings, find_time_headings
+from recognition.page import Page, TextLine, merge_rows
+from recognition.syntax.times import TimeRange, find_times, parse_period_number, resolve_times
+
+MIN_FIRST_HOUR = 6
+_PERIOD_KEY_PATTERN = re.compile(r"(.{1,14}?)[ :=(-]+(?=\d{1,2}[:.]\d\d|\d{1,2} ?[ap]m)", re.IGNORECASE)
+
+
+@dataclass(frozen=True)
+class TimeAxis:
+    """`is_continuous` is True for a calendar's scale, on which a block can start between two headings."""
+
+    periods: tuple[Period, ...]
+    is_continuous: bool = False
+
+    @property
+    def span(self) -> Span:
+        return enclose_spans(period.span for period in self.periods)
+
+    def select_periods(self, span: Span) -> list[Period]:
+        """Return the periods that `span` covers, or else the one that holds its centre."""
+        covered = [period for period in self.periods if period.span.measure_overlap(span) > 0.45 * period.span.length]
+        return covered or [period for period in self.periods if period.span.contains(span.center)]
+
+    def interpolate_time(self, position: float) -> float:
+        ticks = [(period.span.start, period.time.start) for period in self.periods if period.time]
+        last_period = self.periods[-1]
+        if last_period.time:
+            duration = last_period.time.end - last_period.time.start
+            ticks.append((last_period.span.start + 4 * last_period.span.length, last_period.time.start + 4 * duration))
+        (first_position, first_time), (second_position, second_time) = ticks[:2]
+        ticks.insert(0, (2 * first_position - second_position, 2 * first_time - second_time))
+        return float(np.interp(position, *zip(*ticks, strict=True)))
+
+
+def parse_time_axis(page: Page, days: DayAxis) -> TimeAxis | None:
+    """Return the grid's time axis, or None if it has neither time nor period headings."""
+    headings = find_time_headings(page, days)
+    numbered_headings = find_numbered_headings(page, days)
+    if len(headings) >= max(2, len(numbered_headings) / 2):
+        range_count = sum(len(find_times(heading.text)) >= 2 for heading in headings)
+        if 2 * range_count >= len(headings):
+            spans = calculate_bands(page, headings, days.axis.perpendicular, days.span)
+            return TimeAxis(tuple(repair_periods(read_period_times(headings, spans), page.text_height)))
+        return _create_scale(page, days, headings)
+    if len(numbered_headings) < 3:
+        return None
+    if (parse_period_number(numbered_headings[0].text) or 0) >= MIN_FIRST_HOUR:
+        hours = [replace(heading, text=f"{heading.text}:00") for heading in numbered_headings]
+        return _create_scale(page, days, [hour for hour in hours if find_times(hour.text)])
+    return _create_numbered_axis(page, days, numbered_headings)
+
+
+def _create_scale(page: Page, days: DayAxis, headings: Sequence[TextLine]) -> TimeAxis | None:
+    """Create an axis from headings that give only a start time."""
+    times = resolve_times([find_times(heading.text)[0] for heading in headings])
+    positions = _find_tick_positions(page, days, headings)
+    ticks = _select_ascending_ticks(list(zip(positions, times, strict=True)))
+    if len(ticks) < 2:
+        return None
+    periods = [Period(Span(start, end), TimeRange(first, last)) for (start, first), (end, last) in pairwise(ticks)]
+    position, time = ticks[-1]
+    length = median(period.span.length for period in periods)
+    duration = round(median(later - earlier for (_, earlier), (_, later) in pairwise(ticks)))
+    return TimeAxis((*periods, Period(Span(position, position + length), TimeRange(time, time + duration))), True)
+
+
+def _find_tick_positions(page: Page, days: DayAxis, headings: Sequence[TextLine]) -> list[float]:
+    """Return where each heading's time begins: at the start of its cell, or at the grid line beside it."""
+    axis = days.axis.perpendicular
+    spans = [heading.box.get_span(axis) for heading in headings]
+    if len(spans) < 2:
+        return [span.center for span in spans]
+    pitch = median(later.center - earlier.center for earlier, later in pairwise(spans))
+    cells = [heading.cell.get_span(axis) for heading in headings]
+    if median(cell.length for cell in cells) < 1.2 * pitch:
+        offsets = [
+            cell.start - span.center if cell.length < 2.2 * pitch else None
+            for cell, span in zip(cells, spans, strict=True)
+        ]
+    else:
+        rules = page.rules.find_positions(axis, days.span, min_coverage=0.3)
+        offsets = [_find_rule_offset(rules, span, pitch) for span in spans]
+    known_offsets = [offset for offset in offsets if offset is not None]
+    if 3 * len(known_offsets) < len(offsets):
+        return [span.center - (pitch / 2 if axis is Axis.X else 0) for span in spans]
+    usual_offset = median(known_offsets)
+    tolerance = 0.25 * page.text_height if axis is Axis.Y else pitch
+    return [
+        span.center + (offset if offset is not None and abs(offset - usual_offset) < tolerance else usual_offset)
+        for span, offset in zip(spans, offsets, strict=True)
+    ]
+
+
+def _find_rule_offset(rules: Sequence[float], heading_span: Span, pitch: float) -> float | None:
+    offsets = [rule - heading_span.center for rule in rules]
+    return min((offset for offset in offsets if -0.7 * pitch < offset < 0.3 * pitch), key=abs, default=None)
+
+
+def _select_ascending_ticks(ticks: list[tuple[float, int]]) -> list[tuple[float, int]]:
+    """Return the longest subsequence whose positions and times both ascend, which leaves out misread headings."""
+    chains: list[list[tuple[float, int]]] = []
+    for position, time in ticks:
+        earlier_chains = [chain for chain in chains if chain[-1][0] < position and chain[-1][1] < time]
+        chains.append([*max(earlier_chains, key=len, default=[]), (position, time)])
+    return max(chains, key=len, default=[])
+
+
+def _create_numbered_axis(page: Page, days: DayAxis, headings: Sequence[TextLine]) -> TimeAxis:
+    spans = calculate_bands(page, headings, days.axis.perpendicular, days.span)
+    key_times = _read_period_key(page, days)
+    numbers = [parse_period_number(heading.text) for heading in headings]
+    return TimeAxis(
+        tuple(Period(span, key_times.get(number or 0), number) for span, number in zip(spans, numbers, strict=True))
+    )
+
+
+def _read_period_key(page: Page, days: DayAxis) -> dict[int, TimeRange]:
+    """Return the times that a key outside the grid gives to period numbers, as in "1st: 8.30-9.10"."""
+    lines = [line for line in page.lines if not days.span.contains(line.box.get_span(days.axis).center)]
+    entries = {
+        number: times[:2]
+        for row in [*merge_rows(lines), *lines]
+        if (match := _PERIOD_KEY_PATTERN.match(row.text))
+        and (number := parse_period_number(match[1]))
+        and len(times := find_times(row.text[match.end() :])) >= 2
+    }
+    numbers = sorted(entries)
+    minutes = resolve_times([time for number in numbers for time in entries[number]])
+    return dict(zip(numbers, map(TimeRange, minutes[::2], minutes[1::2]), strict=True))

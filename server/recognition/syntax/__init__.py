@@ -1,0 +1,1 @@
+"""Parsers for the notations that timetables use. They work on strings alone."""

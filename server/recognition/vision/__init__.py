@@ -1,0 +1,1 @@
+"""Stages that turn pixels into a `Page` of text lines and rules."""
