@@ -2,7 +2,7 @@ import type { Slot, Timetable } from '../api/generated/types.gen'
 import { normalizeName } from '../common/text'
 import type { LocalDate, LocalTime } from '../time/calendar'
 
-type TimeRange = { start: LocalTime; end: LocalTime }
+export type TimeRange = { start: LocalTime; end: LocalTime }
 
 export function compareByTime(first: TimeRange, second: TimeRange): number {
   const [firstKey, secondKey] = [first.start + first.end, second.start + second.end]

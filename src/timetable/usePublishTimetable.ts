@@ -1,0 +1,98 @@
+import { useRef, useState } from 'react'
+
+import { describeError } from '../api/describeError'
+import { hasErrorCode, isRequestFailure } from '../api/errors'
+import { saveTimetable } from '../api/generated/sdk.gen'
+import type { Timetable, TimetableEditRequest } from '../api/generated/types.gen'
+import { useServices } from '../services/ServicesContext'
+import { useEnqueueWrites } from '../sync/useEnqueueWrites'
+import { useIsOnline } from '../sync/useIsOnline'
+import { useStudentData, useUserSession } from '../sync/UserSessionContext'
+import { useServerMutation } from '../sync/useServerMutation'
+import { useToday } from '../time/useClock'
+import { selectTimetable } from './schedule'
+import { buildTimetableEdit, type TimetableDraft } from './timetableDraft'
+
+/** Builds a save on top of `timetable`. New ids must come from `createUuid`, which repeats them on a retry. */
+type Builder<Result> = (timetable: Timetable, createUuid: () => string) => Result
+
+export type TimetableEdit = Omit<TimetableEditRequest, 'baseVersion'>
+
+/** The version on which a refused save was based, and the one that another maintainer saved first. */
+export type VersionConflict = { before: Timetable; after: Timetable }
+
+export type TimetablePublisher = ReturnType<typeof usePublishTimetable>
+
+/**
+ * Saves edits of the followed timetable. A section's save names the version that the editor last saw, and never one
+ * that polling brought meanwhile. A personal timetable's save is queued. Both resolve to whether they succeeded.
+ */
+export function usePublishTimetable(initialBase?: Timetable) {
+  const { device } = useServices()
+  const { sync } = useUserSession()
+  const currentTimetable = useStudentData(selectTimetable)
+  const today = useToday()
+  const isOnline = useIsOnline()
+  const enqueueWrites = useEnqueueWrites()
+  const [seenTimetable, setSeenTimetable] = useState(initialBase ?? currentTimetable)
+  const [conflict, setConflict] = useState<VersionConflict | null>(null)
+  // After a lost reply the server recognises the retry only if it carries the same ids.
+  const issuedUuids = useRef<string[]>([])
+  const mutation = useServerMutation((client, body: TimetableEditRequest) =>
+    saveTimetable({ client, path: { timetableId: seenTimetable.id }, body }),
+  )
+  const isPersonal = currentTimetable.ownerType === 'user'
+  const needsConnection = !isPersonal && !isOnline
+
+  function rebaseOn(timetable: Timetable): void {
+    issuedUuids.current = []
+    setSeenTimetable(timetable)
+    mutation.reset()
+  }
+
+  async function publishToSection(buildEdit: Builder<TimetableEdit>): Promise<boolean> {
+    let uuidCount = 0
+    const edit = buildEdit(seenTimetable, () => (issuedUuids.current[uuidCount++] ??= device.createUuid()))
+    try {
+      rebaseOn(await mutation.mutateAsync({ ...edit, baseVersion: seenTimetable.version }))
+      return true
+    } catch (error) {
+      if (!isRequestFailure(error)) throw error
+      const latest = selectTimetable(sync.requireData())
+      if (hasErrorCode(error, 'version_conflict') && latest.version !== seenTimetable.version) {
+        setConflict({ before: seenTimetable, after: latest })
+        rebaseOn(latest)
+      }
+      return false
+    }
+  }
+
+  async function publishEdit(buildEdit: Builder<TimetableEdit>): Promise<boolean> {
+    setConflict(null)
+    if (needsConnection) return false
+    if (!isPersonal) return publishToSection(buildEdit)
+    return enqueueWrites((data) => {
+      const timetable = selectTimetable(data)
+      const edit = { ...buildEdit(timetable, device.createUuid), baseVersion: null }
+      return [{ kind: 'personalTimetable', timetableId: timetable.id, edit }]
+    })
+  }
+
+  function publishDraft(buildDraft: Builder<TimetableDraft>, { scanId }: { scanId?: string } = {}): Promise<boolean> {
+    return publishEdit((timetable, createUuid) => ({
+      ...buildTimetableEdit(timetable, buildDraft(timetable, createUuid), today, createUuid),
+      scanId,
+    }))
+  }
+
+  return {
+    baseTimetable: isPersonal ? currentTimetable : seenTimetable,
+    isPublishing: mutation.isPending,
+    errorMessage: mutation.error && describeError(mutation.error),
+    needsConnection,
+    conflict,
+    dismissConflict: () => setConflict(null),
+    publishDraft,
+    publishEdit,
+  }
+}
