@@ -10,6 +10,8 @@ import { ErrorBoundary } from './src/app/ErrorBoundary'
 import { SessionRoot } from './src/app/SessionRoot'
 import { useStartup } from './src/app/useStartup'
 import { SessionManagerContext } from './src/auth/SessionManagerContext'
+import { ReminderManagerContext } from './src/reminders/ReminderManagerContext'
+import { useForegroundReschedule } from './src/reminders/useForegroundReschedule'
 import { ServicesContext } from './src/services/ServicesContext'
 import { ClockContext, useClockRefresh } from './src/time/useClock'
 import { ErrorScreen } from './src/ui/ErrorScreen'
@@ -19,10 +21,11 @@ import { ToastProvider } from './src/ui/ToastProvider'
 void SplashScreen.preventAutoHideAsync()
 
 export function App({ runtime }: { runtime: Runtime }) {
-  const { services, sessions, clock } = runtime
+  const { services, sessions, clock, reminders } = runtime
   const { status, retry } = useStartup(runtime)
   const userSession = useStore(sessions.store, (state) => state.userSession)
   useClockRefresh(clock)
+  useForegroundReschedule(reminders)
 
   useEffect(() => {
     if (status !== 'loading') SplashScreen.hide()
@@ -39,7 +42,9 @@ export function App({ runtime }: { runtime: Runtime }) {
               <AppThemeProvider userSession={userSession}>
                 <ErrorBoundary onError={services.reportError}>
                   <ToastProvider>
-                    <SessionRoot userSession={userSession} />
+                    <ReminderManagerContext value={reminders}>
+                      <SessionRoot userSession={userSession} />
+                    </ReminderManagerContext>
                   </ToastProvider>
                 </ErrorBoundary>
               </AppThemeProvider>

@@ -7,6 +7,7 @@ import { createBrowserDevice } from './createBrowserDevice'
 import { createBrowserFileSharer } from './createBrowserFileSharer'
 import { createBrowserImageSource } from './createBrowserImageSource'
 import { createBrowserSecretStore } from './createBrowserSecretStore'
+import { createFakePeriodicTask } from './createFakePeriodicTask'
 import { createFakePushGateway } from './createFakePushGateway'
 
 function createStandIns() {
@@ -15,6 +16,7 @@ function createStandIns() {
     connectivity: createBrowserConnectivity(),
     device: createBrowserDevice(),
     pushGateway: createFakePushGateway(),
+    periodicTask: createFakePeriodicTask(),
     imageSource: createBrowserImageSource(),
     fileSharer: createBrowserFileSharer(),
   }

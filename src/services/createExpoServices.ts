@@ -4,7 +4,8 @@ import { AndroidDateTimePicker } from './AndroidDateTimePicker'
 import { expoDevice } from './expoDevice'
 import { expoFileSharer } from './expoFileSharer'
 import { expoImageSource } from './expoImageSource'
-import { expoPushGateway } from './expoPushGateway'
+import { expoPeriodicTask } from './expoPeriodicTask'
+import { createExpoPushGateway } from './expoPushGateway'
 import { expoSecretStore } from './expoSecretStore'
 import { IosDateTimePicker } from './IosDateTimePicker'
 import { createNetInfoConnectivity } from './netInfoConnectivity'
@@ -20,7 +21,8 @@ export function createExpoServices({ apiBaseUrl, sentryDsn }: { apiBaseUrl: stri
     connectivity: createNetInfoConnectivity(apiBaseUrl),
     device: expoDevice,
     DateTimePicker: expoDevice.platform === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
-    pushGateway: expoPushGateway,
+    pushGateway: createExpoPushGateway(),
+    periodicTask: expoPeriodicTask,
     imageSource: expoImageSource,
     fileSharer: expoFileSharer,
   }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react'
 
 import type { FileSharer } from './fileSharer'
 import type { ImageSource } from './imageSource'
+import type { PeriodicTask } from './periodicTask'
 import type { PushGateway } from './pushGateway'
 
 export type Unsubscribe = () => void
@@ -56,6 +57,7 @@ export type Services = {
   device: Device
   DateTimePicker: ComponentType<DateTimePickerProps>
   pushGateway: PushGateway
+  periodicTask: PeriodicTask
   imageSource: ImageSource
   fileSharer: FileSharer
   reportError(error: unknown): void

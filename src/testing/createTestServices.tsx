@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto'
 
 import { TextInput } from 'react-native'
 
+import { createFakePeriodicTask } from '../../dev/standIns/createFakePeriodicTask'
 import { createFakePushGateway } from '../../dev/standIns/createFakePushGateway'
 import type { DateTimePickerProps, Services } from '../services/services'
+import { createTestImageSource } from './createTestImageSource'
 import { createMemoryKeyValueStore, createMemorySecretStore } from './memoryStores'
 
 /** `fireEvent.changeText(screen.getByTestId('picker'), value)` confirms `value`. */
@@ -27,8 +29,9 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       applyTheme: jest.fn(),
     },
     DateTimePicker: TestDateTimePicker,
-    pushGateway: createFakePushGateway(),
-    imageSource: {} as Services['imageSource'],
+    pushGateway: createFakePushGateway({ pushToken: null }),
+    periodicTask: createFakePeriodicTask(),
+    imageSource: createTestImageSource(),
     fileSharer: { shareFile: jest.fn(async () => undefined) },
     reportError: jest.fn(),
     ...overrides,
