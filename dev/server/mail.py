@@ -19,3 +19,12 @@ class RecipientFileBackend(BaseEmailBackend):
                 partial_path.write_text(str(message.body))
                 partial_path.replace(mail_directory / recipient)
         return len(email_messages)
+
+
+class ConsoleSubjectBackend(BaseEmailBackend):
+    """Prints one line for each message. The subject holds the sign-in code."""
+
+    def send_messages(self, email_messages: Sequence[EmailMessage]) -> int:
+        for message in email_messages:
+            print(f"Email to {', '.join(message.recipients())}: {message.subject}")
+        return len(email_messages)

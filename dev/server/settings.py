@@ -15,7 +15,7 @@ os.environ.update(
     # A phone reaches the API by this computer's network address.
     ALLOWED_HOSTS="*",
     SECURE_SSL_REDIRECT="false",
-    EMAIL_URL="consolemail://",
+    EMAIL_URL="dummymail://",
     DEFAULT_FROM_EMAIL="Rollbell <no-reply@example.org>",
     DATA_DIRECTORY=str(REPOSITORY_ROOT / ".data" / INSTANCE_NAME),
     REDIS_KEY_PREFIX=f"rollbell-{INSTANCE_NAME}",
@@ -30,6 +30,8 @@ from config.settings import *  # noqa: E402, F403
 production_settings.DATABASES["default"]["NAME"] = f"rollbell_{INSTANCE_NAME}"
 
 INSTALLED_APPS = [*production_settings.INSTALLED_APPS, "corsheaders", "dev.server"]
+
+EMAIL_BACKEND = "dev.server.mail.ConsoleSubjectBackend"
 
 # The browser preview is served from another port. Phones need no CORS.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production_settings.MIDDLEWARE]
