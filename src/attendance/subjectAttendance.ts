@@ -40,7 +40,8 @@ const countMonth = weakMapMemoize(
   },
 )
 
-const selectSubjectIndex = createSelector(
+/** Selects `indexSubjects` of all timetables, as one map. */
+export const selectSubjectIndex = createSelector(
   [(data: StudentData) => data.timetables],
   (timetables) => new Map(timetables.flatMap((timetable) => [...indexSubjects(timetable)])),
 )

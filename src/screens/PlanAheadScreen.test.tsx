@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native'
+
+import { buildSlot, buildStudentData, buildTimetable, buildWeeklyRecords } from '../testing/factories'
+import { pressByRole, renderApp } from '../testing/renderApp'
+
+const slot = buildSlot({ start: '14:00', end: '15:00' })
+
+async function openPlanner(timetableFields = {}) {
+  const timetable = buildTimetable({ slots: [slot, buildSlot({ start: '16:00', end: '17:00' })], ...timetableFields })
+  await renderApp({
+    data: buildStudentData({ timetable, records: buildWeeklyRecords(slot, Array(4).fill('present')) }),
+  })
+  await pressByRole('tab', 'Attendance')
+  await pressByRole('button', /Plan ahead/)
+}
+
+test('missing a whole day shows the percentage that it leaves', async () => {
+  await openPlanner()
+
+  await pressByRole('button', 'Miss the whole day')
+
+  expect(screen.getByTestId('forecast')).toHaveTextContent(/66\.7%.*Must attend 2/)
+})
+
+test('clearing the plan removes its result', async () => {
+  await openPlanner()
+  await pressByRole('button', 'Miss the whole day')
+
+  await pressByRole('button', 'Clear')
+
+  expect(screen.queryByTestId('forecast')).toBeNull()
+})
+
+test('without a term end a member is told whom to ask', async () => {
+  await openPlanner()
+
+  await pressByRole('radio', 'Rest of term')
+
+  expect(screen.getByText(/Ask a maintainer to set the last day of term/)).toBeOnTheScreen()
+})
