@@ -95,3 +95,9 @@ export const selectAttendanceBySubjectId = createSelector(
     return attendanceBySubjectId
   },
 )
+
+/** Follows merges. Returns undefined when no timetable has `subjectId`. */
+export function selectSubjectAttendance(data: StudentData, subjectId: string): SubjectAttendance | undefined {
+  const subject = selectSubjectIndex(data).get(subjectId)
+  return subject && selectAttendanceBySubjectId(data).get(subject.id)
+}

@@ -1,7 +1,6 @@
 import { weakMapMemoize } from 'reselect'
 
 import type { Holiday, Slot, SlotOverride, Subject, Timetable } from '../api/generated/types.gen'
-import { normalizeName } from '../common/text'
 import { indexHolidaysByDate } from '../holidays/holidayDates'
 import { getRecordKey } from '../sync/recordIndex'
 import {
@@ -14,7 +13,7 @@ import {
   type LocalDateTime,
   type LocalTime,
 } from '../time/calendar'
-import type { Schedule } from './schedule'
+import { includesGroup, type Schedule } from './schedule'
 import { compareByTime, isSlotValidOn } from './slots'
 import { indexSubjects } from './subjects'
 
@@ -82,13 +81,13 @@ function createOccurrence(slot: Slot, subject: Subject, date: LocalDate, overrid
 }
 
 function listScheduledOccurrences(schedule: Schedule, date: LocalDate, weekday: number): Occurrence[] {
-  const { timetable, groupKeys, hiddenSubjectIds } = schedule
+  const { timetable, hiddenSubjectIds } = schedule
   const subjectById = indexSubjects(timetable)
   const overrideByKey = indexSlotOverrides(timetable.slotOverrides)
   return timetable.slots
     .filter((slot) => (slot.isExtra || slot.weekday === weekday) && isSlotValidOn(slot, date))
     .filter((slot) => matchesWeekParity(slot, timetable, date))
-    .filter((slot) => slot.group === null || groupKeys === null || groupKeys.has(normalizeName(slot.group)))
+    .filter((slot) => includesGroup(schedule, slot.group))
     .flatMap((slot) => {
       const subject = subjectById.get(slot.subjectId)
       if (!subject || hiddenSubjectIds.has(subject.id)) return []
@@ -125,4 +124,8 @@ export const listOccurrences = weakMapMemoize(
 /** A class can be marked from its start time. */
 export function hasStarted({ date, start }: Pick<Occurrence, 'date' | 'start'>, now: LocalDateTime): boolean {
   return date < now.date || (date === now.date && start <= now.time)
+}
+
+export function hasEnded({ date, end }: Pick<Occurrence, 'date' | 'end'>, now: LocalDateTime): boolean {
+  return date < now.date || (date === now.date && end <= now.time)
 }

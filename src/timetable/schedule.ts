@@ -1,10 +1,10 @@
 import { createSelector, lruMemoize } from 'reselect'
 import { shallow } from 'zustand/vanilla/shallow'
 
-import type { Enrollment, Timetable } from '../api/generated/types.gen'
+import type { Enrollment, Slot, Timetable } from '../api/generated/types.gen'
 import { normalizeName } from '../common/text'
 import type { StudentData } from '../sync/snapshot'
-import { listGroups } from './slots'
+import { listGroups, listWeeklySlots } from './slots'
 
 /** A timetable as one student follows it. */
 export type Schedule = {
@@ -26,6 +26,16 @@ export function createSchedule(
     groupKeys.size > 0 &&
     !listGroups(timetable).some((group) => groupKeys.has(normalizeName(group)))
   return { timetable, groupKeys: isObsolete ? null : groupKeys, hiddenSubjectIds: new Set(hiddenSubjectIds) }
+}
+
+/** Whether the student attends the classes of `group`. Null stands for the whole section. */
+export function includesGroup({ groupKeys }: Schedule, group: string | null): boolean {
+  return group === null || groupKeys === null || groupKeys.has(normalizeName(group))
+}
+
+/** Lists the weekly slots of the student's groups. */
+export function listFollowedSlots(schedule: Schedule): Slot[] {
+  return listWeeklySlots(schedule.timetable).filter((slot) => includesGroup(schedule, slot.group))
 }
 
 /** Whether the timetable has groups among which the student has yet to choose. */

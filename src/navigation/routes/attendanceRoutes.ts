@@ -1,12 +1,18 @@
+import { BaselineScreen } from '../../screens/BaselineScreen'
 import { CatchUpScreen } from '../../screens/CatchUpScreen'
+import { EarlierTermsScreen } from '../../screens/EarlierTermsScreen'
 import { SubjectHistoryScreen } from '../../screens/SubjectHistoryScreen'
 
 export type AttendanceParams = {
-  CatchUp: undefined
+  Baseline: { subjectId: string }
+  CatchUp: { subjectId?: string } | undefined
+  EarlierTerms: undefined
   SubjectHistory: { subjectId: string }
 }
 
 export const attendanceScreens = {
+  Baseline: BaselineScreen,
   CatchUp: CatchUpScreen,
+  EarlierTerms: EarlierTermsScreen,
   SubjectHistory: SubjectHistoryScreen,
 }

@@ -1,0 +1,41 @@
+import type { AttendanceStatus } from '../api/generated/types.gen'
+import { useServices } from '../services/ServicesContext'
+import { findRecord } from '../sync/recordIndex'
+import { useEnqueueWrites } from '../sync/useEnqueueWrites'
+import { useUserSession } from '../sync/UserSessionContext'
+import { useToast } from '../ui/ToastProvider'
+import { STATUS_LABELS } from './attendanceText'
+import { createRecordWrite, type RecordTarget } from './attendanceWrites'
+
+/** A null `status` deletes the records. `description` names `targets` in the toast: "Physics", "3 classes". */
+type MarkClasses = (
+  targets: readonly RecordTarget[],
+  status: AttendanceStatus | null,
+  description: string,
+) => Promise<void>
+
+/** Returns a function that marks classes with a haptic, and offers Undo once the writes are stored. */
+export function useMarkClasses(): MarkClasses {
+  const { device } = useServices()
+  const { sync } = useUserSession()
+  const enqueueWrites = useEnqueueWrites()
+  const { showToast } = useToast()
+
+  function writeRecords(changes: (RecordTarget & { status: AttendanceStatus | null })[]): Promise<boolean> {
+    return enqueueWrites(({ records }, nowMs) =>
+      changes.map((change) => createRecordWrite(records, change, change.status, nowMs)),
+    )
+  }
+
+  return async (targets, status, description) => {
+    const { records } = sync.requireData()
+    const previousRecords = targets.map((target) => findRecord(records, target) ?? { ...target, status: null })
+    device.playTapHaptic()
+    const isStored = await writeRecords(targets.map((target) => ({ ...target, status })))
+    if (!isStored) return
+    showToast({
+      message: status ? `${description} marked ${STATUS_LABELS[status].toLowerCase()}` : `${description} deleted`,
+      action: { label: 'Undo', onPress: () => void writeRecords(previousRecords) },
+    })
+  }
+}
