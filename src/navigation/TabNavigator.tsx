@@ -1,5 +1,6 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 
+import { usePendingImageRouting } from '../scan/usePendingImageRouting'
 import { AttendanceScreen } from '../screens/AttendanceScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
 import { TimetableScreen } from '../screens/TimetableScreen'
@@ -19,6 +20,7 @@ function createTabOptions(icon: 'today' | 'calendar' | 'stats-chart' | 'settings
 
 export function TabNavigator() {
   useNotificationRouting()
+  usePendingImageRouting()
 
   return (
     <Tab.Navigator
