@@ -1,12 +1,16 @@
-import { ManualEntryScreen } from '../../screens/ManualEntryScreen'
+import { DraftEditorScreen } from '../../screens/DraftEditorScreen'
 import { ScanScreen } from '../../screens/ScanScreen'
+import type { PickedImage } from '../../services/imageSource'
 
 export type ScanParams = {
   ManualEntry: undefined
-  Scan: undefined
+  /** With `image`, the upload starts at once. */
+  Scan: { image: PickedImage } | undefined
+  ScanReview: undefined
 }
 
 export const scanScreens = {
-  ManualEntry: ManualEntryScreen,
+  ManualEntry: DraftEditorScreen,
   Scan: ScanScreen,
+  ScanReview: DraftEditorScreen,
 }

@@ -1,0 +1,14 @@
+import { useWindowDimensions } from 'react-native'
+
+import type { PickedImage } from '../services/imageSource'
+import type { ReviewRow } from './reviewDraft'
+import { ZoomablePhoto } from './ZoomablePhoto'
+
+const WINDOW_FRACTION = 0.15
+
+/** The part of the photo from which `row` was read. */
+export function CellPhoto({ photo, row }: { photo: PickedImage | null; row: ReviewRow | undefined }) {
+  const { height } = useWindowDimensions()
+  if (!photo || !row?.boundingBox) return null
+  return <ZoomablePhoto photo={photo} height={height * WINDOW_FRACTION} highlight={row.boundingBox} startsFocused />
+}

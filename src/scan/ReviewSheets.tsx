@@ -1,0 +1,96 @@
+import { useWindowDimensions } from 'react-native'
+
+import type { PickedImage } from '../services/imageSource'
+import { SlotFormSheet } from '../timetable/SlotFormSheet'
+import type { TimetableDraft } from '../timetable/timetableDraft'
+import type { TimetablePublisher } from '../timetable/usePublishTimetable'
+import { Sheet } from '../ui/Sheet'
+import { PeriodSheet } from './PeriodSheet'
+import { type ReviewDraft, toTimetableDraft } from './reviewDraft'
+import { RowSheet } from './RowSheet'
+import { SaveSheet } from './SaveSheet'
+import { listReviewSubjects } from './subjectEditing'
+import { SubjectSheet } from './SubjectSheet'
+import type { DraftEditorState } from './useDraftEditor'
+import { ZoomablePhoto } from './ZoomablePhoto'
+
+const LARGE_PHOTO_WINDOW_FRACTION = 0.62
+
+type ReviewSheetsProps = {
+  editor: DraftEditorState
+  draft: ReviewDraft
+  photo: PickedImage | null
+  publisher: TimetablePublisher
+  onSaved(savedDraft: TimetableDraft): void
+}
+
+/** Renders the sheet that `editor` has open. */
+export function ReviewSheets({ editor, draft, photo, publisher, onSaved }: ReviewSheetsProps) {
+  const { height } = useWindowDimensions()
+  const { sheet, closeSheet } = editor
+  const timetable = publisher.baseTimetable
+
+  switch (sheet?.kind) {
+    case 'row':
+      return (
+        <RowSheet
+          key={sheet.row.id}
+          timetable={timetable}
+          draft={draft}
+          row={sheet.row}
+          photo={photo}
+          isStepping={sheet.isStepping}
+          onSubmit={(values) => editor.submitRow(sheet.row, values, sheet.isStepping)}
+          onDelete={() => editor.removeRow(sheet.row)}
+          onClose={closeSheet}
+        />
+      )
+    case 'newRow':
+      return (
+        <SlotFormSheet
+          draft={toTimetableDraft(timetable, draft)}
+          weekday={sheet.weekday}
+          hasTermStart={timetable.termStart !== null}
+          onChange={editor.addRows}
+          onClose={closeSheet}
+        />
+      )
+    case 'subject':
+      return (
+        <SubjectSheet
+          source={sheet.source}
+          subjects={listReviewSubjects(timetable, draft)}
+          photo={photo}
+          onSubmit={(edit) => editor.submitSubject(sheet.source, edit)}
+          onClose={closeSheet}
+        />
+      )
+    case 'period':
+      return (
+        <PeriodSheet
+          key={sheet.period.key}
+          period={sheet.period}
+          rows={draft.rows}
+          photo={photo}
+          onSubmit={(time) => editor.submitPeriod(sheet.period, time, sheet.savesAfterwards)}
+          onClose={closeSheet}
+        />
+      )
+    case 'photo':
+      return (
+        <Sheet visible title="Your photo" subtitle="Pinch or tap to zoom." onClose={closeSheet}>
+          {photo && (
+            <ZoomablePhoto
+              photo={photo}
+              height={height * LARGE_PHOTO_WINDOW_FRACTION}
+              highlight={editor.selectedRow?.boundingBox ?? null}
+            />
+          )}
+        </Sheet>
+      )
+    case 'save':
+      return <SaveSheet draft={draft} publisher={publisher} onSaved={onSaved} onClose={closeSheet} />
+    default:
+      return null
+  }
+}

@@ -1,0 +1,124 @@
+import { Image } from 'expo-image'
+import { useState } from 'react'
+import { Animated, View } from 'react-native'
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
+
+import type { BoundingBox } from '../api/generated/types.gen'
+import type { PickedImage } from '../services/imageSource'
+import { createStylesHook } from '../theme/createStylesHook'
+import { themes } from '../theme/themes'
+import { borderWidths, durations, radii } from '../theme/tokens'
+import { useAnimatedNumber } from '../ui/useAnimatedNumber'
+import {
+  fitPhoto,
+  focusViewport,
+  FULL_VIEWPORT,
+  panViewport,
+  type PhotoLayout,
+  toggleZoom,
+  type Viewport,
+  zoomViewport,
+} from './photoViewport'
+
+const HIGHLIGHT_OPACITY = 0.28
+
+type ZoomablePhotoProps = {
+  photo: PickedImage
+  height: number
+  highlight: BoundingBox | null
+  /** Starts magnified on `highlight`. */
+  startsFocused?: boolean
+}
+
+/** Zooms by pinch or tap, and pans by drag. */
+export function ZoomablePhoto({ height, ...props }: ZoomablePhotoProps) {
+  const styles = useStyles()
+  const [width, setWidth] = useState(0)
+
+  // On Android a sheet is a window of its own, outside the app's gesture root.
+  return (
+    <GestureHandlerRootView style={[styles.frame, { height }]}>
+      <View
+        accessible
+        role="img"
+        aria-label="Your timetable photo"
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {width > 0 && <PhotoCanvas key={width} layout={fitPhoto({ width, height }, props.photo)} {...props} />}
+      </View>
+    </GestureHandlerRootView>
+  )
+}
+
+type PhotoCanvasProps = Omit<ZoomablePhotoProps, 'height'> & { layout: PhotoLayout }
+
+function PhotoCanvas({ layout, photo, highlight, startsFocused }: PhotoCanvasProps) {
+  const styles = useStyles()
+  const [{ viewport, duration }, setMotion] = useState({
+    viewport: startsFocused && highlight ? focusViewport(layout, highlight) : FULL_VIEWPORT,
+    duration: 0,
+  })
+  const animation = { duration, useNativeDriver: true }
+  const transform = [
+    { translateX: useAnimatedNumber(viewport.x, animation) },
+    { translateY: useAnimatedNumber(viewport.y, animation) },
+    { scale: useAnimatedNumber(viewport.scale, animation) },
+  ]
+
+  function moveViewport(update: (current: Viewport) => Viewport, nextDuration = 0): void {
+    setMotion((current) => ({ viewport: update(current.viewport), duration: nextDuration }))
+  }
+
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      moveViewport((current) => zoomViewport(layout, current, scaleChange, { x: focalX, y: focalY })),
+    )
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(viewport.scale > 1)
+    .onChange(({ changeX, changeY }) =>
+      moveViewport((current) => panViewport(layout, current, { x: changeX, y: changeY })),
+    )
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(({ x, y }) => moveViewport((current) => toggleZoom(layout, current, { x, y }), durations.slow))
+
+  return (
+    <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), tap)}>
+      <View collapsable={false} style={[styles.fill, styles.centred]}>
+        <Animated.View style={[layout.photo, styles.photo, { transform }]}>
+          <Image source={photo.uri} allowDownscaling={false} style={styles.fill} />
+          {highlight && (
+            <View
+              testID="photo-highlight"
+              style={[
+                styles.highlight,
+                {
+                  left: highlight.x * layout.photo.width,
+                  top: highlight.y * layout.photo.height,
+                  width: highlight.width * layout.photo.width,
+                  height: highlight.height * layout.photo.height,
+                  borderWidth: borderWidths.focus / viewport.scale,
+                },
+              ]}
+            >
+              <View style={styles.highlightFill} />
+            </View>
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  )
+}
+
+// The photo does not change with the theme, so neither does the highlight on it.
+const useStyles = createStylesHook(({ colors }) => ({
+  frame: { borderRadius: radii.card, overflow: 'hidden', backgroundColor: colors.inset },
+  fill: { flex: 1 },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  photo: { pointerEvents: 'none' },
+  highlight: { position: 'absolute', borderColor: themes.light.colors.tones.warning.graphic },
+  highlightFill: { flex: 1, opacity: HIGHLIGHT_OPACITY, backgroundColor: themes.dark.colors.tones.warning.graphic },
+}))

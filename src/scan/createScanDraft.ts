@@ -1,0 +1,84 @@
+import type { ScannedSlot, Subject, Timetable } from '../api/generated/types.gen'
+import { normalizeName } from '../common/text'
+import { createSubject, findSubjectByName } from '../timetable/draftEditing'
+import { findMatchingSubject } from '../timetable/rescanMatching'
+import { listSubjects } from '../timetable/subjects'
+import type { ReviewDraft, ReviewRow } from './reviewDraft'
+
+type ScannedSubject = Pick<Subject, 'name' | 'code'> & { slots: ScannedSlot[] }
+
+/** Slots with one name are one subject, unless their codes differ. */
+function groupBySubject(slots: ScannedSlot[]): ScannedSubject[] {
+  const subjects: ScannedSubject[] = []
+  for (const slot of slots) {
+    const subject = subjects.find(
+      ({ name, code }) =>
+        normalizeName(name) === normalizeName(slot.subject) &&
+        (!code || !slot.code || normalizeName(code) === normalizeName(slot.code)),
+    )
+    if (subject) {
+      subject.slots.push(slot)
+      subject.code ??= slot.code
+    } else {
+      subjects.push({ name: slot.subject, code: slot.code, slots: [slot] })
+    }
+  }
+  return subjects
+}
+
+/** A lecture and its lab often share a code, so a code matches one scanned subject only: its namesake, if any. */
+function matchSubjects(timetable: Timetable, scannedSubjects: ScannedSubject[]): Map<ScannedSubject, Subject> {
+  const hasNamesake = ({ name }: ScannedSubject): boolean => findSubjectByName(timetable.subjects, name) !== undefined
+  const namesakesFirst = [...scannedSubjects].sort(
+    (first, second) => Number(hasNamesake(second)) - Number(hasNamesake(first)),
+  )
+  const matches = new Map<ScannedSubject, Subject>()
+  for (const scanned of namesakesFirst) {
+    const candidate = findMatchingSubject(timetable, scanned)
+    const isTaken = candidate !== null && [...matches.values()].includes(candidate)
+    const match = isTaken ? findMatchingSubject(timetable, { name: scanned.name, code: null }) : candidate
+    if (match) matches.set(scanned, match)
+  }
+  return matches
+}
+
+export function createScanDraft(
+  timetable: Timetable,
+  scan: NonNullable<ReviewDraft['scan']>,
+  slots: ScannedSlot[],
+  createUuid: () => string,
+): ReviewDraft {
+  const scannedSubjects = groupBySubject(slots)
+  const matches = matchSubjects(timetable, scannedSubjects)
+  const draft: ReviewDraft = { timetableId: timetable.id, baseRows: [], scan, subjects: [], scannedNames: {}, rows: [] }
+
+  for (const scanned of scannedSubjects) {
+    let subject = matches.get(scanned)
+    if (!subject) {
+      subject = createSubject([...listSubjects(timetable), ...draft.subjects], { ...scanned, id: createUuid() })
+      draft.subjects.push(subject)
+    }
+    const subjectId = subject.id
+    draft.scannedNames[subjectId] = scanned.name
+    draft.rows.push(...scanned.slots.map((slot) => toRow(slot, createUuid(), subjectId)))
+  }
+  return draft
+}
+
+function toRow(slot: ScannedSlot, id: string, subjectId: string): ReviewRow {
+  const { weekday, start, end, period, room, teacher, group, needsReview, boundingBox } = slot
+  return {
+    id,
+    subjectId,
+    weekday,
+    start,
+    end,
+    period,
+    room,
+    teacher,
+    group,
+    weekParity: 'every',
+    needsReview,
+    boundingBox,
+  }
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react'
+
+import type { StackScreenProps } from '../navigation/routeParams'
+import { DraftEditor } from '../scan/DraftEditor'
+import { MaintainersOnlyPanel } from '../scan/MaintainersOnlyPanel'
+import { createManualDraft, rebaseDraft } from '../scan/reviewDraft'
+import { SavedPanel } from '../scan/SavedPanel'
+import { useStoredDraft } from '../scan/useStoredDraft'
+import { useServices } from '../services/ServicesContext'
+import { useStudentData } from '../sync/UserSessionContext'
+import { selectCanEditTimetable } from '../timetable/schedule'
+import type { TimetableDraft } from '../timetable/timetableDraft'
+import { usePublishTimetable } from '../timetable/usePublishTimetable'
+import { Button } from '../ui/Button'
+import { EmptyState } from '../ui/EmptyState'
+import { Screen } from '../ui/Screen'
+import { SkeletonRows } from '../ui/SkeletonRows'
+
+/** The review of a scan, and manual entry, which is the same editor started from the current timetable. */
+export function DraftEditorScreen({ navigation, route }: StackScreenProps<'ScanReview' | 'ManualEntry'>) {
+  const kind = route.name === 'ScanReview' ? 'scan' : 'manual'
+  const { device } = useServices()
+  const canEdit = useStudentData(selectCanEditTimetable)
+  const publisher = usePublishTimetable()
+  const { draft: storedDraft, updateDraft, discardDraft } = useStoredDraft(kind)
+  const [savedDraft, setSavedDraft] = useState<TimetableDraft | null>(null)
+  const timetable = publisher.baseTimetable
+  const title = kind === 'scan' ? 'Check your timetable' : 'Your week'
+  const frameProps = { title, onBack: navigation.goBack }
+
+  function handleSaved(draft: TimetableDraft): void {
+    setSavedDraft(draft)
+    discardDraft()
+    device.playTapHaptic()
+  }
+
+  function handleDiscard(): void {
+    navigation.goBack()
+    discardDraft()
+  }
+
+  if (savedDraft) {
+    const footer = <Button label="View timetable" onPress={() => navigation.popTo('Tabs', { screen: 'Timetable' })} />
+    return (
+      <Screen footer={footer}>
+        <SavedPanel savedDraft={savedDraft} isShared={timetable.ownerType === 'section'} />
+      </Screen>
+    )
+  }
+  if (!canEdit || storedDraft === undefined) {
+    return <Screen {...frameProps}>{canEdit ? <SkeletonRows /> : <MaintainersOnlyPanel />}</Screen>
+  }
+  if (kind === 'scan' && !storedDraft) {
+    const action = { label: 'Scan a timetable', onPress: () => navigation.replace('Scan') }
+    return (
+      <Screen {...frameProps}>
+        <EmptyState icon="scan-outline" title="No scan to check" action={action} />
+      </Screen>
+    )
+  }
+
+  const draft = storedDraft ? rebaseDraft(storedDraft, timetable) : createManualDraft(timetable)
+  return (
+    <DraftEditor
+      {...frameProps}
+      draft={draft}
+      hasChanges={storedDraft !== null}
+      publisher={publisher}
+      updateDraft={(update) => updateDraft(draft, (latest) => update(rebaseDraft(latest, timetable)))}
+      onSaved={handleSaved}
+      onDiscard={handleDiscard}
+    />
+  )
+}
