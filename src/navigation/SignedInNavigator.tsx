@@ -1,22 +1,26 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import type { ComponentType } from 'react'
+import { type ComponentType, useState } from 'react'
 
+import { SetupContext } from '../campus/SetupContext'
+import type { PendingSetup } from '../campus/setupSteps'
 import { OnboardingScreen } from '../screens/OnboardingScreen'
 import { useStudentData } from '../sync/UserSessionContext'
 import type { StackParams } from './routeParams'
-import { accountScreens } from './routes/accountRoutes'
+import { accountScreens, campusPickerScreens } from './routes/accountRoutes'
 import { attendanceScreens } from './routes/attendanceRoutes'
 import { holidayScreens } from './routes/holidayRoutes'
 import { plannerScreens } from './routes/plannerRoutes'
 import { reminderScreens } from './routes/reminderRoutes'
 import { scanScreens } from './routes/scanRoutes'
 import { timetableScreens } from './routes/timetableRoutes'
-import { TabNavigator } from './TabNavigator'
+import { TabsScreen } from './TabsScreen'
 
 const Stack = createNativeStackNavigator<StackParams>()
 
+const onboardingScreens = { Onboarding: OnboardingScreen, ...campusPickerScreens }
+
 const timetableDependentScreens = {
-  Tabs: TabNavigator,
+  Tabs: TabsScreen,
   ...accountScreens,
   ...attendanceScreens,
   ...holidayScreens,
@@ -34,10 +38,17 @@ function renderScreens(screens: Partial<Record<keyof StackParams, unknown>>) {
 
 export function SignedInNavigator() {
   const hasTimetable = useStudentData(({ account }) => account.timetableId !== null)
+  const sectionId = useStudentData(({ account }) => account.section?.id)
+  const setupState = useState<PendingSetup | null>(null)
 
+  // A new navigationKey closes every screen, so a move to another timetable restarts on Today.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {renderScreens(hasTimetable ? timetableDependentScreens : { Onboarding: OnboardingScreen })}
-    </Stack.Navigator>
+    <SetupContext value={setupState}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Group navigationKey={hasTimetable ? (sectionId ?? 'personal') : 'onboarding'}>
+          {renderScreens(hasTimetable ? timetableDependentScreens : onboardingScreens)}
+        </Stack.Group>
+      </Stack.Navigator>
+    </SetupContext>
   )
 }

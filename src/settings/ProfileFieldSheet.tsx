@@ -1,0 +1,79 @@
+import { revalidateLogic, useForm } from '@tanstack/react-form'
+import { type ReactNode, useState } from 'react'
+import { z } from 'zod'
+
+import { SubmitButton } from '../auth/SubmitButton'
+import { useUpdateProfile } from '../auth/useUpdateProfile'
+import { ConfirmSheet } from '../ui/ConfirmSheet'
+import { Sheet } from '../ui/Sheet'
+import { useToast } from '../ui/ToastProvider'
+import { toTextFieldProps } from '../ui/toTextFieldProps'
+
+type InputProps = ReturnType<typeof toTextFieldProps> & { autoFocus: boolean; onSubmitEditing: () => void }
+
+type ProfileFieldSheetProps = {
+  fieldName: 'displayName' | 'password'
+  schema: z.ZodType<string, string>
+  initialText: string
+  title: string
+  subtitle?: string
+  successMessage: string
+  renderInput: (props: InputProps) => ReactNode
+  onClose: () => void
+}
+
+/** Edits one field of the account. It needs the server's answer, and asks before it drops typed text. */
+export function ProfileFieldSheet({
+  fieldName,
+  schema,
+  initialText,
+  successMessage,
+  renderInput,
+  onClose,
+  ...sheetProps
+}: ProfileFieldSheetProps) {
+  const { showToast } = useToast()
+  const update = useUpdateProfile()
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
+  const form = useForm({
+    defaultValues: { text: initialText },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: z.object({ text: schema }) },
+    onSubmit: ({ value }) => update.mutate({ [fieldName]: schema.parse(value.text) }, { onSuccess: finishEditing }),
+  })
+  const submitForm = (): void => void form.handleSubmit()
+
+  function finishEditing(): void {
+    onClose()
+    showToast({ message: successMessage })
+  }
+
+  function requestClose(): void {
+    if (update.isPending) return
+    if (form.state.isDefaultValue) onClose()
+    else setIsConfirmingDiscard(true)
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      visible
+      footer={<SubmitButton label="Save" error={update.error} loading={update.isPending} onPress={submitForm} />}
+      onClose={requestClose}
+    >
+      <form.Field name="text">
+        {(field) => renderInput({ ...toTextFieldProps(field), autoFocus: true, onSubmitEditing: submitForm })}
+      </form.Field>
+      <ConfirmSheet
+        visible={isConfirmingDiscard}
+        title="Discard your changes?"
+        message="They haven't been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        destructive
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </Sheet>
+  )
+}
