@@ -13,6 +13,8 @@ const DATE_FORMATS = {
   withYear: 'D MMM YYYY',
   /** January 2027 */
   month: 'MMMM YYYY',
+  /** Jan */
+  shortMonth: 'MMM',
   /** 18 */
   day: 'D',
 }
