@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow'
+
 import type { Subject, SubjectColour } from '../api/generated/types.gen'
 import { zSubjectColour } from '../api/generated/zod.gen'
 import { normalizeName } from '../common/text'
@@ -37,4 +39,12 @@ export function mergeSubjects(draft: TimetableDraft, sourceId: string, targetId:
     subjects: updateSubject(draft, { id: sourceId, mergedIntoId: targetId }).subjects,
     slots: draft.slots.map((slot) => (slot.subjectId === sourceId ? { ...slot, subjectId: targetId } : slot)),
   }
+}
+
+/** Returns the fields of `values` that differ from `initialValues`. */
+export function pickChangedFields<Values extends object>(initialValues: Values, values: Values): Partial<Values> {
+  const changedEntries = Object.entries(values).filter(
+    ([key, value]) => !shallow(value, initialValues[key as keyof Values]),
+  )
+  return Object.fromEntries(changedEntries) as Partial<Values>
 }

@@ -129,3 +129,7 @@ export function hasStarted({ date, start }: Pick<Occurrence, 'date' | 'start'>, 
 export function hasEnded({ date, end }: Pick<Occurrence, 'date' | 'end'>, now: LocalDateTime): boolean {
   return date < now.date || (date === now.date && end <= now.time)
 }
+
+export function isOngoing({ date, start, end, change }: Occurrence, now: LocalDateTime): boolean {
+  return change !== 'cancelled' && date === now.date && start <= now.time && now.time < end
+}

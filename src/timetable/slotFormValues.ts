@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { zSlot, zSubjectColour, zWeekParity } from '../api/generated/zod.gen'
 import { normalizeName } from '../common/text'
 import { fromMinuteOfDay, type LocalTime, MINUTES_PER_HOUR, toMinuteOfDay } from '../time/calendar'
-import { createSubject, findSubjectByName, updateSubject } from './draftEditing'
+import { createSubject, findSubjectByName, pickChangedFields, updateSubject } from './draftEditing'
 import { compareByTime, type TimeRange } from './slots'
 import type { DraftSlot, TimetableDraft } from './timetableDraft'
 
@@ -101,6 +101,24 @@ export function applySlotForm(
     ? draft.slots.flatMap((slot) => (slot === editedSlot ? newSlots : slot))
     : [...draft.slots, ...newSlots]
   return updateSubject({ subjects, slots }, { id: subject.id, colour: values.colour ?? subject.colour })
+}
+
+/**
+ * Applies only the fields in which `values` differ from `initialValues`, so that the other fields keep what another
+ * maintainer saved while the form was open.
+ */
+export function applySlotChanges(
+  draft: TimetableDraft,
+  slotId: string,
+  { initialValues, values }: { initialValues: SlotFormValues; values: SlotFormValues },
+  createUuid: () => string,
+): TimetableDraft {
+  const slot = draft.slots.find(({ id }) => id === slotId)
+  const changes = pickChangedFields(initialValues, values)
+  // A start and an end from two editors could be in the wrong order.
+  const times = changes.start || changes.end ? { start: values.start, end: values.end } : {}
+  const mergedValues = slot ? { ...getSlotFormValues(draft, slot), ...changes, ...times } : values
+  return applySlotForm(draft, mergedValues, slotId, createUuid)
 }
 
 /** Lists the names among `candidates` that contain `text`, unless one of them is already typed in full. */

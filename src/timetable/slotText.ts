@@ -1,4 +1,4 @@
-import type { WeekParity } from '../api/generated/types.gen'
+import type { Timetable, WeekParity } from '../api/generated/types.gen'
 import { joinDetails } from '../common/text'
 import { formatWeekday, type TimeFormat } from '../time/format'
 import type { DraftSlot } from './timetableDraft'
@@ -28,4 +28,16 @@ export function describeSlotDetails(slot: Pick<DraftSlot, 'room' | 'teacher' | '
     group && formatGroup(group),
     weekParity !== 'every' && WEEK_PARITY_LABELS[weekParity],
   )
+}
+
+export const CHANGE_CHIPS = {
+  extra: { label: 'Extra', tone: 'info' },
+  modified: { label: 'Changed', tone: 'warning' },
+  cancelled: { label: 'Cancelled', tone: 'danger' },
+} as const
+
+/** "Odd weeks" or "Even weeks"; null for a class that runs every week. */
+export function getRepeatLabel(timetable: Timetable, slotId: string): string | null {
+  const weekParity = timetable.slots.find(({ id }) => id === slotId)?.weekParity ?? 'every'
+  return weekParity === 'every' ? null : WEEK_PARITY_LABELS[weekParity]
 }

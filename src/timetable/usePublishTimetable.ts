@@ -12,6 +12,7 @@ import { useServerMutation } from '../sync/useServerMutation'
 import { useToday } from '../time/useClock'
 import { selectTimetable } from './schedule'
 import { buildTimetableEdit, type TimetableDraft } from './timetableDraft'
+import { useAcknowledgeTimetable } from './useAcknowledgedTimetable'
 
 /** Builds a save on top of `timetable`. New ids must come from `createUuid`, which repeats them on a retry. */
 type Builder<Result> = (timetable: Timetable, createUuid: () => string) => Result
@@ -34,6 +35,7 @@ export function usePublishTimetable(initialBase?: Timetable) {
   const today = useToday()
   const isOnline = useIsOnline()
   const enqueueWrites = useEnqueueWrites()
+  const acknowledgeTimetable = useAcknowledgeTimetable()
   const [seenTimetable, setSeenTimetable] = useState(initialBase ?? currentTimetable)
   const [conflict, setConflict] = useState<VersionConflict | null>(null)
   // After a lost reply the server recognises the retry only if it carries the same ids.
@@ -54,7 +56,9 @@ export function usePublishTimetable(initialBase?: Timetable) {
     let uuidCount = 0
     const edit = buildEdit(seenTimetable, () => (issuedUuids.current[uuidCount++] ??= device.createUuid()))
     try {
-      rebaseOn(await mutation.mutateAsync({ ...edit, baseVersion: seenTimetable.version }))
+      const savedTimetable = await mutation.mutateAsync({ ...edit, baseVersion: seenTimetable.version })
+      acknowledgeTimetable(savedTimetable)
+      rebaseOn(savedTimetable)
       return true
     } catch (error) {
       if (!isRequestFailure(error)) throw error

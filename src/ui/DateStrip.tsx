@@ -3,8 +3,7 @@ import { PanResponder, StyleSheet, View } from 'react-native'
 
 import { sizes, spacing } from '../theme/tokens'
 import { DateStripCell, type DateStripDay } from './DateStripCell'
-import { IconButton } from './IconButton'
-import { Text } from './Text'
+import { WeekBar } from './WeekBar'
 
 type DateStripProps = {
   days: readonly DateStripDay[]
@@ -31,15 +30,7 @@ export function DateStrip({ days, selectedKey, onSelect, onWeekChange, weekLabel
 
   return (
     <View>
-      {onWeekChange && weekLabel ? (
-        <View style={styles.weekBar}>
-          <IconButton icon="chevron-back" label="Previous week" onPress={() => onWeekChange(-1)} />
-          <Text variant="label" tone="muted" align="center" style={styles.weekLabel}>
-            {weekLabel}
-          </Text>
-          <IconButton icon="chevron-forward" label="Next week" onPress={() => onWeekChange(1)} />
-        </View>
-      ) : null}
+      {onWeekChange && weekLabel ? <WeekBar label={weekLabel} onWeekChange={onWeekChange} /> : null}
       <View {...swipeResponder.panHandlers} style={styles.days}>
         {days.map((day) => (
           <DateStripCell
@@ -55,7 +46,5 @@ export function DateStrip({ days, selectedKey, onSelect, onWeekChange, weekLabel
 }
 
 const styles = StyleSheet.create({
-  weekBar: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm },
-  weekLabel: { flex: 1 },
   days: { flexDirection: 'row', gap: spacing.xxs },
 })
