@@ -13,7 +13,7 @@ from recognition.review import is_class_timetable
 def interpret_page(page: Page) -> list[Entry]:
     """Return the classes of the layout that explains the most of `page`, in order of weekday and time."""
     candidates = [_read_layout(layout, page.text_height) for layout in detect_layouts(page) if layout.cells]
-    entries = max(candidates, key=len, default=[])
+    entries = _combine_candidates(candidates)
     if not is_class_timetable(page, entries):
         return []
     return sorted(
@@ -25,3 +25,17 @@ def interpret_page(page: Page) -> list[Entry]:
 def _read_layout(layout: Layout, text_height: float) -> list[Entry]:
     legend = read_legend(layout.outside_lines, text_height)
     return resolve_legend(fold_spellings(parse_cells(layout.cells, legend), legend), legend)
+
+
+def _combine_candidates(candidates: list[list[Entry]]) -> list[Entry]:
+    """Take the candidate with the most cells, and add any that continues its week in a second table."""
+    entries: list[Entry] = []
+    for candidate in sorted(candidates, key=lambda entries: len({entry.cell for entry in entries}), reverse=True):
+        weekdays = {entry.cell.weekday for entry in entries}
+        if not any(entry.cell.weekday in weekdays or _overlaps_any(entry, entries) for entry in candidate):
+            entries += candidate
+    return entries
+
+
+def _overlaps_any(entry: Entry, entries: list[Entry]) -> bool:
+    return any(other.cell.box.contains_center(entry.cell.box) for other in entries)

@@ -2,8 +2,10 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
 from recognition.geometry import Box, enclose_boxes, group_aligned
+from recognition.vision.arrays import Pixels
 from recognition.vision.rules import Rules
 
 
@@ -25,6 +27,7 @@ class Page:
     lines: tuple[TextLine, ...]
     rules: Rules
     text_height: float
+    pixels: Pixels
 
 
 def enclose_lines(lines: Iterable[TextLine]) -> Box:
@@ -36,7 +39,7 @@ def merge_rows(lines: Iterable[TextLine]) -> list[TextLine]:
     return [
         replace(
             row[0],
-            text=" ".join(line.text for line in sorted(row, key=lambda line: line.box.x.start)),
+            text=_join_row(sorted(row, key=lambda line: line.box.x.start)),
             box=enclose_lines(row),
             confidence=min(line.confidence for line in row),
         )
@@ -44,8 +47,16 @@ def merge_rows(lines: Iterable[TextLine]) -> list[TextLine]:
     ]
 
 
+def _join_row(row: list[TextLine]) -> str:
+    """Join with a tab where the gap is too wide for a space."""
+    text = row[0].text
+    for previous, line in pairwise(row):
+        text += ("\t" if line.box.x.start - previous.box.x.end > line.box.y.length else " ") + line.text
+    return text
+
+
 def join_text(lines: Iterable[TextLine]) -> str:
-    return " ".join(row.text for row in merge_rows(lines))
+    return " ".join(row.text.replace("\t", " ") for row in merge_rows(lines))
 
 
 def group_by_cell(lines: Iterable[TextLine]) -> list[list[TextLine]]:

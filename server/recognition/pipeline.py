@@ -1,7 +1,5 @@
 """Runs the stages of recognition in order."""
 
-import cv2
-import numpy as np
 from PIL import Image
 
 from recognition.content.entries import Entry
@@ -9,13 +7,9 @@ from recognition.interpretation import interpret_page
 from recognition.review import flag_low_confidence
 from recognition.syntax.times import format_time
 from recognition.types import RecognizedSlot
-from recognition.vision.deskew import PageTransform, deskew_image
-from recognition.vision.detection import detect_upright_text
+from recognition.vision.deskew import PageTransform
+from recognition.vision.extraction import extract_page
 from recognition.vision.ocr import OcrEngine
-from recognition.vision.reading import recognize_text
-from recognition.vision.rules import detect_rules
-
-MIN_TEXT_REGION_COUNT = 4
 
 
 class OcrTimetableRecognizer:
@@ -25,13 +19,8 @@ class OcrTimetableRecognizer:
         self._engine = OcrEngine()
 
     def recognize_slots(self, image: Image.Image) -> list[RecognizedSlot]:
-        upright_image = detect_upright_text(cv2.cvtColor(np.asarray(image), cv2.COLOR_RGB2BGR), self._engine)
-        if len(upright_image.quads) < MIN_TEXT_REGION_COUNT:
-            return []
-        deskewed_image = deskew_image(upright_image)
-        rules = detect_rules(deskewed_image.pixels, deskewed_image.text_boxes, deskewed_image.text_height)
-        entries = interpret_page(recognize_text(deskewed_image, rules, self._engine))
-        return create_slots(entries, deskewed_image.transform)
+        extracted = extract_page(image, self._engine)
+        return create_slots(interpret_page(extracted.page), extracted.transform) if extracted else []
 
 
 def create_slots(entries: list[Entry], transform: PageTransform) -> list[RecognizedSlot]:

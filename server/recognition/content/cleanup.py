@@ -4,28 +4,35 @@ import re
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
+from statistics import mode
+
+from rapidfuzz import fuzz
 
 from recognition.layout.cells import Cell
-from recognition.syntax.fields import CODE
+from recognition.syntax.patterns import CODE
 from recognition.syntax.times import TimeRange
 from recognition.syntax.weekdays import parse_weekday_label
 from recognition.syntax.words import is_break, normalize_key
 
 # University ERPs print "slot-course-type-room" in a taken slot, and the slot's name alone in a free one.
+# Some put the slot's name third.
 _SLOT_NOTATION_PATTERN = re.compile(
-    r"[A-Z]{1,3}\d{1,2}-(?P<code>[A-Z]{3,4}\d{3,4}[A-Z]?)-(?P<type>[A-Z]{2,3})-(?P<room>[A-Z]*\d?-?[A-Z]*\d+[A-Z]?)"
+    r"(?:[A-Z]{1,3}\d{1,2}-)?(?P<code>[A-Z]{3,4}\d{3,4}[A-Z]?)-(?P<type>[A-Z]{2,3})-(?:[A-Z]{1,3}\d{1,2}-(?=[A-Z]{2}))?"
+    r"(?P<room>[A-Z]*\d?-?[A-Z]*\d+[A-Z]?)"
 )
+_LEADING_NUMBER_PATTERN = re.compile(r"^\d{1,2}[.)]?\s*(?=[A-Za-z&]{3}[^\d]*$)")
+MIN_BOILERPLATE_SIMILARITY = 80
 _LAB_SLOT_TYPES = ("LO", "ELA")
 _MIN_CODE_COUNT = 2
 
 
 def clean_cells(cells: Sequence[Cell]) -> list[Cell]:
     cells = _drop_breaks(_rewrite_slot_notation(cells))
-    codes = {code for cell in cells for code in re.findall(CODE, cell.text)}
-    prefix_pattern = _find_common_prefix(cells)
+    texts = _remove_leading_numbers(_remove_class_name(_remove_common_first_line([cell.text for cell in cells])))
+    codes = {code for text in texts for code in re.findall(CODE, text)}
     return [
-        replace(cell, text=_correct_group_digits(_join_wrapped_codes(prefix_pattern.sub("", cell.text), codes)))
-        for cell in cells
+        replace(cell, text=_correct_group_digits(_join_wrapped_codes(text, codes)))
+        for cell, text in zip(cells, texts, strict=True)
     ]
 
 
@@ -74,21 +81,50 @@ def _join_wrapped_codes(text: str, codes: set[str]) -> str:
     def join_halves(match: re.Match[str]) -> str:
         joined_count = shapes[_describe_shape(match[1] + match[2])]
         is_wrapped = joined_count >= _MIN_CODE_COUNT and shapes[_describe_shape(match[1])] < joined_count
-        return match[1] + match[2] if is_wrapped else match[0]
+        is_hyphenated = match[1].endswith("-") and match[2].isdigit()
+        return match[1] + match[2] if is_wrapped or is_hyphenated else match[0]
 
-    return re.sub(r"\b([A-Z\d]+-?)\n([A-Z\d]+)\b", join_halves, text)
+    return re.sub(r"(?<![A-Za-z\d])([A-Z\d]+-?)\n([A-Z\d]+)\b", join_halves, text)
 
 
 def _describe_shape(code: str) -> str:
     return re.sub(r"(?<=\d)[A-Z](?=\d)|\d", "9", re.sub(r"^[A-Z]+", "A", code))
 
 
-def _find_common_prefix(cells: Sequence[Cell]) -> re.Pattern[str]:
-    """Return a pattern for a class name, such as "SY IT" or "BCA", that most cells repeat before different subjects."""
-    matches = [re.search(r"\b([A-Z]{2,4}) ?([A-Z]{2}) (?=[A-Z]{2})", cell.text) for cell in cells]
-    counts = Counter(match[1] + match[2] for match in matches if match)
-    prefixes = [prefix for prefix, count in counts.items() if count > max(5, len(cells) / 2)]
-    return re.compile("|".join(rf"\b{' ?'.join(prefix)} " for prefix in prefixes) or "$^")
+def _remove_common_first_line(texts: list[str]) -> list[str]:
+    """Remove a first line that nearly all cells share, such as the programme's name, if what follows it varies."""
+    parts = [text.partition("\n") for text in texts]
+    common_line = mode([first_line for first_line, _, _ in parts] or [""])
+    remainders = {
+        first_line + separator + remainder: remainder
+        for first_line, separator, remainder in parts
+        if remainder
+        and fuzz.ratio(first_line, common_line) >= MIN_BOILERPLATE_SIMILARITY
+        and not re.fullmatch(CODE, first_line)
+        and (len(first_line) > 20 or first_line == common_line)
+    }
+    is_boilerplate = len(set(remainders.values())) >= 4 and sum(text in remainders for text in texts) >= 0.8 * len(
+        texts
+    )
+    return [remainders.get(text, text) for text in texts] if is_boilerplate else texts
+
+
+def _remove_class_name(texts: list[str]) -> list[str]:
+    """Remove a class name, such as "SY IT" or "FYBCA", that most cells repeat before different subjects."""
+    words_by_text = [re.findall(r"\b(?=([A-Z]{2,3} ?[A-Z]{2,3})[ -][A-Z]{2})", text) for text in texts]
+    counts = Counter(name for words in words_by_text for name in {word.replace(" ", "") for word in words})
+    for name, count in counts.most_common(1):
+        if count > max(5, len(texts) / 2):
+            # One letter may be misread.
+            variants = [" ?".join([*name[:index], "[A-Z]", *name[index + 1 :]]) for index in range(len(name))]
+            return [re.sub(rf"\b(?:{'|'.join(variants)})[ -]", "", text) for text in texts]
+    return texts
+
+
+def _remove_leading_numbers(texts: list[str]) -> list[str]:
+    """Remove serial numbers if most cells start with one. In a single cell, the number is part of a name."""
+    numbered_count = sum(bool(_LEADING_NUMBER_PATTERN.match(text)) for text in texts)
+    return [_LEADING_NUMBER_PATTERN.sub("", text) for text in texts] if numbered_count > 0.4 * len(texts) else texts
 
 
 def _correct_group_digits(text: str) -> str:
@@ -96,4 +132,6 @@ def _correct_group_digits(text: str) -> str:
     for letter in set(re.findall(r"\b([A-HPST])[2-9]\b", text)):
         if not re.search(rf"\b{letter}1\b", text):
             text = re.sub(rf"\b{letter}[Il]\b", f"{letter}1", text, count=1)
+        # OCR often drops the space after a group.
+        text = re.sub(rf"\b({letter}\d)(?=[A-Z]{{3}})", r"\1 ", text)
     return text

@@ -1,5 +1,6 @@
 """What a page's cells have in common. One cell is ambiguous; the whole page shows how it is written."""
 
+import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -20,6 +21,8 @@ class Conventions:
     has_trailing_initials: bool
     # True for "Maths/KP/204", where a slash separates fields instead of parallel classes.
     has_slashed_fields: bool
+    # True for "Biology 101", where the number after a name never follows another name, as a room's would.
+    has_course_numbers: bool
 
     def is_subject(self, text: str) -> bool:
         return normalize_key(text) in self.subject_keys or self.legend.find_listed_course(text) is not None
@@ -48,6 +51,7 @@ def infer_conventions(cells: Sequence[Sequence[Chunk]], legend: Legend) -> Conve
         frozenset(room_keys),
         has_trailing_initials=initials_count > 0.4 * len(cells),
         has_slashed_fields=slash_count > 0.6 * len(cells),
+        has_course_numbers=_has_course_numbers(cells),
     )
 
 
@@ -55,3 +59,9 @@ def _may_continue(chunk: Chunk, following: Chunk) -> bool:
     first_field = following.fields[0]
     is_phrase = first_field.kind is Kind.TEXT and not first_field.is_bracketed and not is_initials(first_field.text)
     return chunk.fields[-1].kind is Kind.TEXT and following.separator is Separator.LINE and is_phrase
+
+
+def _has_course_numbers(cells: Sequence[Sequence[Chunk]]) -> bool:
+    pairs = [match.groups() for chunks in cells if (match := re.fullmatch(r"(\D*[a-z]) (\d{3,4})", chunks[0].text))]
+    has_other_rooms = any(len(chunks) > 1 for chunks in cells)
+    return bool(pairs) and has_other_rooms and len(set(pairs)) == len({number for _, number in pairs})

@@ -14,6 +14,7 @@ from recognition.syntax.fields import split_chunks
 from recognition.syntax.words import is_non_class
 
 MAX_SUBJECT_LENGTH = 80
+WHOLE_SECTION_GROUP_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -43,7 +44,8 @@ def parse_cells(cells: Sequence[Cell], legend: Legend) -> list[Entry]:
     conventions = infer_conventions(list(chunks_by_cell.values()), legend)
     entries = []
     for cell, chunks in chunks_by_cell.items():
-        classes = [assign_roles(part, conventions) for part in split_parallel_classes(chunks, conventions)]
+        parts = [chunks] if cell.is_single_class else split_parallel_classes(chunks, conventions)
+        classes = [assign_roles(part, conventions) for part in parts]
         entries += _create_entries(cell, _distribute_shared_fields(classes))
     return [entry for entry in entries if _is_class(entry)]
 
@@ -74,16 +76,25 @@ def _create_entries(cell: Cell, classes: Sequence[ClassFields]) -> list[Entry]:
     return [
         Entry(
             cell,
-            name=fields.name,
-            code=fields.code,
-            qualifier=fields.qualifier,
-            room=" ".join(fields.rooms) or None,
-            teacher=", ".join(fields.teachers) or None,
-            group=group,
+            fields.name,
+            fields.code,
+            fields.qualifier,
+            room,
+            ", ".join(fields.teachers) or None,
+            group or cell.group,
         )
         for fields in classes
-        for group in re.findall(r"[^,&+ ]+", ",".join(fields.groups)) or [cell.group]
+        for group, room in _pair_groups_with_rooms(fields)
     ]
+
+
+def _pair_groups_with_rooms(fields: ClassFields) -> list[tuple[str | None, str | None]]:
+    groups = list(dict.fromkeys(re.findall(r"[^,&+ ]+", ",".join(fields.groups))))
+    if len(groups) == len(fields.rooms) > 1:
+        return list(zip(groups, fields.rooms, strict=True))
+    room = " ".join(dict.fromkeys(fields.rooms)) or None
+    # So many groups in one room are the whole section.
+    return [(group, room) for group in groups] if 0 < len(groups) < WHOLE_SECTION_GROUP_COUNT else [(None, room)]
 
 
 def _is_class(entry: Entry) -> bool:

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from recognition.syntax.fields import TITLE
+from recognition.syntax.patterns import TITLE
 from recognition.syntax.words import is_acronym, normalize_shape
 
 

@@ -8,7 +8,7 @@ from enum import Enum, auto
 from recognition.content.legend import Course, Legend, Teacher
 from recognition.geometry import group_aligned
 from recognition.page import TextLine, enclose_lines, group_by_cell, join_text, merge_rows
-from recognition.syntax.fields import CODE, TITLE
+from recognition.syntax.patterns import CODE, TITLE
 from recognition.syntax.words import has_academic_word, is_abbreviation, is_initials, is_person_name
 
 _SEGMENT_SEPARATOR_PATTERN = re.compile(

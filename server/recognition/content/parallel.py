@@ -56,13 +56,21 @@ def _is_parallel_text(
         return False
     if conventions.is_subject(head.text):
         return first_chunk.head is None or not conventions.legend.is_same_course(head.text, first_chunk.head.text)
-    if has_building_word(chunk.text) or is_person_name(head.text) and not chunk.has(Kind.GROUP):
+    is_beside_subject = chunk.separator is Separator.SLASH and previous is first_chunk
+    if has_building_word(chunk.text) or (
+        is_person_name(head.text) and not chunk.has(Kind.GROUP) and not is_beside_subject
+    ):
         return False
     signature = [(field.kind, field.is_bracketed) for field in chunk.fields]
     if len(signature) > 1 and signature == [(field.kind, field.is_bracketed) for field in first_chunk.fields]:
         return True
     if chunk.separator is Separator.SLASH:
-        is_teacher_list = previous is not first_chunk and is_initials(head.text)
+        # After the subject's own line, a slash lists teachers or rooms.
+        is_teacher_list = (
+            any(earlier.separator is not Separator.SLASH for earlier in current[1:])
+            and not chunk.has(Kind.QUALIFIER)
+            or (previous is not first_chunk and is_initials(head.text))
+        )
         return (
             len(head.text) > 1
             and not conventions.has_slashed_fields

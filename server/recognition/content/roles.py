@@ -54,16 +54,18 @@ def _is_room_line(
     first_field = chunk.fields[0]
     if not (fields.name or fields.code) or first_field.is_bracketed or chunk.has(Kind.GROUP) or chunk.has(Kind.TEACHER):
         return False
+    if any(item.kind is Kind.ROOM and item.is_bracketed for item in chunk.fields):
+        return False
     if first_field.kind is not Kind.TEXT:
         is_numbered_lab = bool(re.fullmatch(r"(?i)lab[ -]*\d", chunk.text)) and bool(fields.qualifier)
-        return is_numbered_lab or (bool(fields.rooms) and chunk.text.lower().startswith("room"))
+        return is_numbered_lab or (bool(fields.rooms) and chunk.text.lower().startswith(("room", "lab")))
     if is_name_open and (
         _is_name_unfinished(fields.name, chunk.text)
         or not re.search(r"\d\d|[A-Za-z]\d", chunk.text)
         and has_academic_word(first_field.text)
     ):
         return False
-    if is_initials(first_field.text) and [item.kind for item in chunk.fields[1:]] in ([Kind.ROOM], [Kind.CODE]):
+    if is_initials(first_field.text) and len(chunk.fields) == 2 and re.fullmatch(r"\S+ \S+", chunk.text):
         return False
     if any(item.kind is Kind.CODE and conventions.is_subject(item.text) for item in chunk.fields):
         return False
@@ -84,6 +86,8 @@ def _is_name_unfinished(name: str, continuation: str) -> bool:
 
 def _assign_field(item: Field, fields: ClassFields, conventions: Conventions, *, is_name_open: bool) -> None:
     match item.kind:
+        case Kind.ROOM if is_name_open and not fields.code and _is_course_number(fields.name, item, conventions):
+            fields.name += f" {item.text}"
         case Kind.ROOM:
             fields.rooms.append(item.text)
         case Kind.GROUP:
@@ -96,6 +100,11 @@ def _assign_field(item: Field, fields: ClassFields, conventions: Conventions, *,
             _assign_code(item, fields, conventions)
         case Kind.TEXT:
             _assign_text(item, fields, is_name_open=is_name_open)
+
+
+def _is_course_number(name: str, item: Field, conventions: Conventions) -> bool:
+    """Return whether a bare number after `name` belongs to it, as in "Biology 101", instead of being a room."""
+    return item.text.isdigit() and not item.is_bracketed and conventions.has_course_numbers and not name.isupper()
 
 
 def _assign_code(item: Field, fields: ClassFields, conventions: Conventions) -> None:
@@ -152,10 +161,8 @@ def _split_trailing_teacher(fields: ClassFields, conventions: Conventions) -> No
 
 
 def _recover_subject(fields: ClassFields) -> None:
-    """Take the subject from a field of another kind, as for "Prof. Ethics" or a cell that only says "Tutorial"."""
-    if fields.teachers and has_academic_word(fields.teachers[0]):
-        fields.name = fields.teachers.pop(0)
-    elif len(fields.qualifier) >= 3 and fields.qualifier.isalpha():
+    """Take the subject from a field of another kind, as for a cell that only says "Tutorial"."""
+    if len(fields.qualifier) >= 3 and fields.qualifier.isalpha():
         fields.name, fields.qualifier = fields.qualifier, ""
     elif fields.rooms and re.fullmatch(r"[A-Z]{2,3}-?\d\d|[A-Z]\d{3}", fields.rooms[0]):
         fields.code = fields.rooms.pop(0)

@@ -13,6 +13,7 @@ from recognition.syntax.words import normalize_key, normalize_shape
 
 CERTAIN_CONFIDENCE = 0.93
 MIN_FUZZY_LENGTH = 6
+MIN_TRUNCATED_LENGTH = 15
 _NUMBERING_PATTERN = re.compile(r"\d+|(?<![A-Za-z])(?:[IVX]+|[A-Z])$")
 
 
@@ -41,6 +42,13 @@ def _is_misreading(entry: Entry, spelling: str) -> bool:
     distance = Levenshtein.distance(key, other_key)
     is_clipped = distance == 1 and other_key.endswith(key) and len(key) >= MIN_FUZZY_LENGTH
     # CS201 and CS202, or Maths I and Maths II, are different subjects however rare one is.
+    if (
+        len(key) >= MIN_TRUNCATED_LENGTH
+        and distance <= 2
+        and other_key.startswith(key)
+        and other_key[-1] not in "0123456789iv"
+    ):
+        return True
     if _NUMBERING_PATTERN.findall(entry.label) != _NUMBERING_PATTERN.findall(spelling):
         return is_clipped
     if entry.name and len(key) >= MIN_FUZZY_LENGTH:

@@ -1,13 +1,16 @@
 """Groups the text inside a grid into blocks: the lines of one cell, with the area that the cell covers."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import pairwise
 
-from recognition.geometry import Axis, Box, Span, enclose_spans
+from recognition.geometry import Axis, Box, Span
 from recognition.layout.day_axis import DayAxis, DayBand
+from recognition.layout.fills import find_fill_span, measure_background
 from recognition.layout.time_axis import TimeAxis
-from recognition.page import Page, TextLine, enclose_lines, group_by_cell
+from recognition.page import Page, TextLine, enclose_lines, group_by_cell, join_text
 from recognition.syntax.times import extract_time_range
+from recognition.vision.arrays import FloatArray
 
 MIN_RULED_BOUNDARY_RATIO = 0.5
 
@@ -24,38 +27,51 @@ class Block:
 
 
 def find_blocks(page: Page, lines: Sequence[TextLine], days: DayAxis, times: TimeAxis | None) -> list[Block]:
-    time_axis = days.axis.perpendicular
-    is_time_ruled = (
-        times is None
-        or times.is_continuous
-        or _is_ruled(page, time_axis, [period.span for period in times.periods], days.span)
-    )
+    axis = days.axis.perpendicular
+    is_ruled = times is None or times.is_continuous or _is_ruled(page, axis, times, days.span)
     blocks = []
     for cell_lines in group_by_cell(lines):
         cell = min((line.cell for line in cell_lines), key=lambda box: box.x.length * box.y.length)
-        cell_span = cell.get_span(time_axis)
-        is_bounded = is_time_ruled and (times is None or cell_span.length < times.span.length + 2 * page.text_height)
-        for band, band_lines in _assign_days(cell_lines, cell, days):
+        cell_span = cell.get_span(axis)
+        is_bounded = is_ruled and (
+            times is None or times.span.expand(times.margin).measure_overlap(cell_span) > 0.8 * cell_span.length
+        )
+        for band, band_lines in _assign_days(cell_lines, days):
             day_span = cell.get_span(days.axis).intersect(band.span)
-            clusters = _split_clusters(band_lines, time_axis, times, page.text_height, is_bounded=is_bounded)
-            if is_bounded and len(clusters) == 1:
+            clusters = _split_clusters(band_lines, axis, times, page.text_height)
+            if is_bounded and not _lacks_rules(clusters, cell_span, axis, times, page.text_height):
                 blocks.append(Block(tuple(band_lines), band.weekday, day_span, cell_span, is_bounded=True))
                 continue
             for cluster in clusters:
-                text_span = enclose_lines(cluster).get_span(time_axis)
+                text_span = enclose_lines(cluster).get_span(axis)
                 blocks.append(Block(tuple(cluster), band.weekday, day_span, text_span, is_bounded=False))
+    if times and times.is_continuous:
+        background = measure_background(page, axis, times.span, days.span)
+        return [_fit_to_fill(page, block, axis, background) for block in blocks]
     return blocks
 
 
-def _is_ruled(page: Page, axis: Axis, spans: Sequence[Span], perpendicular_span: Span) -> bool:
-    """Return whether rules mark most boundaries between `spans`, so that a missing rule means a merged cell."""
+def _fit_to_fill(page: Page, block: Block, axis: Axis, background: FloatArray) -> Block:
+    fill_span = find_fill_span(page, block.lines, axis, block.day_span, background)
+    if fill_span is None:
+        return block
+    # Neighbouring blocks of one colour may have only a faint border between them.
+    has_other_text = any(
+        line not in block.lines and Box.from_spans(axis, fill_span, block.day_span).contains_center(line.box)
+        for line in page.lines
+    )
+    return block if has_other_text else replace(block, time_span=fill_span, is_bounded=True)
+
+
+def _is_ruled(page: Page, axis: Axis, times: TimeAxis, perpendicular_span: Span) -> bool:
+    """Return whether rules mark most boundaries between periods, so that a missing rule means a merged cell."""
     coverage = page.rules.measure_coverage(axis, perpendicular_span)
-    boundaries = [Span(span.end, span.end).expand(page.text_height / 3) for span in spans[:-1]]
+    boundaries = [Span(period.span.end, period.span.end).expand(page.text_height / 3) for period in times.periods[:-1]]
     ruled_count = sum(coverage[boundary.to_slice()].max(initial=0) > 0.25 for boundary in boundaries)
     return bool(ruled_count >= MIN_RULED_BOUNDARY_RATIO * len(boundaries))
 
 
-def _assign_days(lines: list[TextLine], cell: Box, days: DayAxis) -> list[tuple[DayBand, list[TextLine]]]:
+def _assign_days(lines: list[TextLine], days: DayAxis) -> list[tuple[DayBand, list[TextLine]]]:
     return [
         (band, band_lines)
         for band in days.bands
@@ -64,30 +80,43 @@ def _assign_days(lines: list[TextLine], cell: Box, days: DayAxis) -> list[tuple[
 
 
 def _split_clusters(
-    lines: list[TextLine], axis: Axis, times: TimeAxis | None, text_height: float, *, is_bounded: bool
+    lines: list[TextLine], axis: Axis, times: TimeAxis | None, text_height: float
 ) -> list[list[TextLine]]:
-    """Split `lines` where a gap in the text falls on a boundary between periods that has no rule."""
-    min_gap = text_height * ((1.5 if is_bounded else 0) if axis is Axis.Y else (0.8 if is_bounded else -0.3))
-    clusters: list[list[TextLine]] = []
-    for line in sorted(lines, key=lambda line: line.box.get_span(axis).start):
-        span = line.box.get_span(axis)
-        previous_span = enclose_spans(member.box.get_span(axis) for member in clusters[-1]) if clusters else None
-        if previous_span is None:
-            clusters.append([line])
-            continue
+    """Split `lines` at the gaps in their text that fall between periods."""
+    first_line, *other_lines = sorted(lines, key=lambda line: line.box.get_span(axis).start)
+    clusters = [[first_line]]
+    for line in other_lines:
+        span, previous_span = line.box.get_span(axis), enclose_lines(clusters[-1]).get_span(axis)
         gap = span.start - previous_span.end
         if times is None or (times.is_continuous and axis is Axis.Y):
-            is_new_cluster = gap > max(min_gap, 0.6 * text_height) and (not is_bounded or _count_ranges(lines) > 1)
+            is_new_cluster = gap > 0.7 * text_height
         else:
-            is_new_cluster = gap > min_gap and not set(times.select_periods(span)) & set(
-                times.select_periods(previous_span)
-            )
+            is_same_period = set(times.select_periods(span)) & set(times.select_periods(previous_span))
+            is_new_cluster = gap > (0.3 if axis is Axis.Y else -0.3) * text_height and not is_same_period
         if is_new_cluster:
-            clusters.append([line])
-        else:
-            clusters[-1].append(line)
+            clusters.append([])
+        clusters[-1].append(line)
     return clusters
 
 
-def _count_ranges(lines: Sequence[TextLine]) -> int:
-    return sum(extract_time_range(line.text)[0] is not None for line in lines)
+def _lacks_rules(
+    clusters: list[list[TextLine]], cell_span: Span, axis: Axis, times: TimeAxis | None, text_height: float
+) -> bool:
+    """Return whether a cell is several cells whose rules are too faint, as opposed to one merged cell."""
+    if len(clusters) == 1:
+        return False
+    if sum(extract_time_range(join_text(cluster))[0] is not None for cluster in clusters) > 1:
+        return True
+    if times is None or (times.is_continuous and axis is Axis.Y):
+        return False
+    spans = [enclose_lines(cluster).get_span(axis) for cluster in clusters]
+    periods = [period.span for span in spans for period in times.select_periods(span)]
+    is_spread = axis is Axis.X or all(later.start - earlier.end > text_height for earlier, later in pairwise(spans))
+    if not is_spread or len(periods) != len(spans) or 2 * len(periods) <= len(times.select_periods(cell_span)):
+        return False
+    # A merged cell may also hold separate notes, but they sit in its corners or across a boundary.
+    return all(
+        period.expand(0.3 * text_height).measure_overlap(span) >= 0.95 * span.length
+        and span.center < period.start + 0.7 * period.length
+        for span, period in zip(spans, periods, strict=True)
+    )

@@ -22,6 +22,8 @@ class Cell:
     group: str | None = None
     confidence: float = 1.0
     is_placement_uncertain: bool = False
+    # A record of a list never holds parallel classes.
+    is_single_class: bool = False
 
 
 @dataclass(frozen=True)

@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import pairwise
 
 from recognition.geometry import Box, Span, enclose_boxes
 from recognition.layout.blocks import Block, find_blocks
@@ -13,6 +14,7 @@ from recognition.layout.placement import place_block
 from recognition.layout.time_axis import TimeAxis, parse_time_axis
 from recognition.page import Page, TextLine, merge_rows
 
+LARGE_PRINT_RATIO = 1.6
 _ROW_GROUP_PATTERN = re.compile(r"(?:(?:group|gr|batch|sec(?:tion)?)[ .-]*)?([A-H]\d?|G ?-?\d)", re.IGNORECASE)
 
 
@@ -57,10 +59,14 @@ def _create_cell(
 
 
 def _join_rows(lines: Sequence[TextLine], text_height: float) -> str:
+    """Return the text in reading order, except that print much larger than the rest leads, as the subject."""
+    *smaller_lines, largest_line = sorted(lines, key=lambda line: line.box.y.length)
+    if smaller_lines and largest_line.box.y.length > LARGE_PRINT_RATIO * smaller_lines[-1].box.y.length:
+        return largest_line.text + PARAGRAPH_BREAK + _join_rows(smaller_lines, text_height)
     rows = merge_rows(lines)
     text = rows[0].text
-    for previous, row in zip(rows, rows[1:], strict=False):
-        text += (PARAGRAPH_BREAK if row.box.y.start - previous.box.y.end > 0.6 * text_height else "\n") + row.text
+    for previous, row in pairwise(rows):
+        text += (PARAGRAPH_BREAK if row.box.y.start - previous.box.y.end > 0.8 * text_height else "\n") + row.text
     return text
 
 

@@ -1,16 +1,19 @@
 """Interprets a page as a list in which every class states its own time range."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from recognition.geometry import Span, group_aligned
 from recognition.layout.cells import PARAGRAPH_BREAK, Cell, Layout
-from recognition.page import Page, TextLine, enclose_lines, merge_rows
+from recognition.layout.list_columns import find_list_columns
+from recognition.page import Page, TextLine, enclose_lines
 from recognition.syntax.times import TimeRange, extract_time_range, find_times
 from recognition.syntax.weekdays import DATE_PATTERN, extract_day_code, parse_weekday_label
 
 MIN_RECORD_COUNT = 2
+_COURSE_TITLE_PATTERN = re.compile(r"[A-Z]{2,9} ?-?\d{2,5}[A-Z]{0,2}(?:$| ?[-:] ?[A-Z]| [A-Z][a-z])")
 
 
 @dataclass(frozen=True)
@@ -23,27 +26,50 @@ class _Anchor:
 
 
 def detect_list_layout(page: Page) -> Layout:
-    anchors = _find_anchors(page)
-    rows = group_aligned(anchors, lambda anchor: anchor.line.box.y)
+    rows = group_aligned(_find_anchors(page), lambda anchor: anchor.line.box.y)
     # Several ranges in one row are the headings or the cells of a grid.
-    if len(rows) < MIN_RECORD_COUNT or len(anchors) > 1.5 * len(rows):
+    if len(rows) < MIN_RECORD_COUNT or sum(map(len, rows)) > 1.5 * len(rows):
         return Layout((), page.lines)
     anchors = [row[0] for row in rows]
     anchor_lines = {line for anchor in anchors for line in anchor.source_lines}
-    day_lines = [line for line in page.lines if parse_weekday_label(line.text)]
-    other_lines = [line for line in page.lines if line not in anchor_lines]
+    columns = find_list_columns(page, anchors[0].line)
+    other_lines = [line for line in page.lines if line not in anchor_lines and line not in columns.heading_lines]
+    day_headings = _find_day_headings(page)
     cells: list[Cell] = []
-    for anchor, span in zip(anchors, _find_record_spans(page, anchors, day_lines), strict=True):
+    for anchor, span in zip(anchors, _find_record_spans(page, anchors), strict=True):
         lines = [anchor.line, *(line for line in other_lines if span.contains(line.box.y.center))]
+        box, confidence = enclose_lines(lines), min(line.confidence for line in lines)
         weekdays, lines = _extract_weekdays(anchor, lines)
-        weekdays = weekdays or _find_heading_weekday(anchor, day_lines)
-        text, box = _join_columns(lines), enclose_lines([anchor.line, *lines])
-        confidence = min(line.confidence for line in [anchor.line, *lines])
-        cells += [Cell(weekday, anchor.time, None, text, box, confidence=confidence) for weekday in weekdays]
-    return Layout(
-        tuple(cells),
-        tuple(line for line in page.lines if not any(cell.box.contains_center(line.box) for cell in cells)),
+        text = columns.format_record(lines)
+        cells += [
+            Cell(weekday, anchor.time, None, text, box, confidence=confidence, is_single_class=True)
+            for weekday in weekdays or _find_heading_weekday(anchor, day_headings, page.text_height)
+        ]
+    outside_lines = [line for line in other_lines if not any(cell.box.contains_center(line.box) for cell in cells)]
+    return Layout(tuple(_inherit_courses(cells, page)), tuple(outside_lines))
+
+
+def _find_day_headings(page: Page) -> list[TextLine]:
+    """Return the weekdays that stand one to a row. Those side by side head a grid's columns, or are tabs."""
+    rows = group_aligned((line for line in page.lines if parse_weekday_label(line.text)), lambda line: line.box.y)
+    return [row[0] for row in rows if len(row) == 1]
+
+
+def _inherit_courses(cells: Sequence[Cell], page: Page) -> list[Cell]:
+    """Give a meeting that names no course the course above it, as portals list several meetings under one title."""
+    titles = sorted(
+        (line for line in page.lines if _COURSE_TITLE_PATTERN.match(line.text)), key=lambda line: line.box.y.center
     )
+    completed_cells = []
+    for cell in cells:
+        titles_above = [title for title in titles if title.box.y.center < cell.box.y.start]
+        has_course = any(cell.box.contains_center(title.box) for title in titles) or not cell.text.startswith(
+            PARAGRAPH_BREAK
+        )
+        completed_cells.append(
+            cell if has_course or not titles_above else replace(cell, text=titles_above[-1].text + cell.text)
+        )
+    return completed_cells
 
 
 def _find_anchors(page: Page) -> list[_Anchor]:
@@ -80,7 +106,7 @@ def _can_continue(line: TextLine, other: TextLine, text_height: float) -> bool:
     return len(find_times(other.text)) == 1 and (is_beside or is_below)
 
 
-def _find_record_spans(page: Page, anchors: Sequence[_Anchor], day_lines: Sequence[TextLine]) -> list[Span]:
+def _find_record_spans(page: Page, anchors: Sequence[_Anchor]) -> list[Span]:
     """Return the vertical extent of each anchor's record: between rules, or else between the widest gaps."""
     spans = [anchor.line.box.y for anchor in anchors]
     boundaries = [_find_widest_gap(page, Span(earlier.center, later.center)) for earlier, later in pairwise(spans)]
@@ -115,6 +141,7 @@ def _extract_weekdays(anchor: _Anchor, lines: list[TextLine]) -> tuple[tuple[int
         line
         for line in code_lines
         if not parse_weekday_label(line.text)
+        or len(line.text) <= 2
         or any(line.box.y.is_aligned_with(other.box.y) for other in lines if other is not line)
     ]
     weekdays = tuple(sorted({weekday for line in own_lines for weekday in extract_day_code(line.text)[0]}))
@@ -126,19 +153,12 @@ def _is_day_code(text: str) -> bool:
     return bool(weekdays) and remaining_text.lower().strip(" :,-") in ("", "day", "days")
 
 
-def _find_heading_weekday(anchor: _Anchor, day_lines: Sequence[TextLine]) -> tuple[int, ...]:
+def _find_heading_weekday(anchor: _Anchor, day_headings: Sequence[TextLine], text_height: float) -> tuple[int, ...]:
     """Return the weekday of the merged cell beside the anchor, or else of the nearest heading above it."""
-    center = anchor.line.box.y.center
+    box = anchor.line.box
     beside = [
-        line
-        for line in day_lines
-        if line.cell.y.contains(center) and not line.cell.x.contains(anchor.line.box.x.center)
+        line for line in day_headings if line.cell.y.contains(box.y.center) and not line.cell.x.contains(box.x.center)
     ]
-    above = sorted((line for line in day_lines if line.box.y.start < center), key=lambda line: line.box.y.start)
+    above = [line for line in day_headings if line.box.y.center < box.y.center + text_height / 2]
     headings = beside if len(beside) == 1 else above[-1:]
     return tuple(weekday for line in headings if (weekday := parse_weekday_label(line.text)))
-
-
-def _join_columns(lines: Sequence[TextLine]) -> str:
-    columns = group_aligned((line for line in lines if line.text), lambda line: line.box.x)
-    return PARAGRAPH_BREAK.join("\n".join(row.text for row in merge_rows(column)) for column in columns)

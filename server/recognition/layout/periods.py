@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import pairwise
-from statistics import median
+from statistics import median_high
 
 from recognition.geometry import Span
 from recognition.page import TextLine
@@ -41,38 +41,65 @@ def read_period_times(headings: Sequence[TextLine], spans: Sequence[Span]) -> li
 def repair_periods(periods: Sequence[Period], text_height: float) -> list[Period]:
     """Correct misread times from the neighbouring periods, and add the periods whose heading was not read."""
     times = [period.time for period in periods if period.time]
-    usual_duration = round(median([time.end - time.start for time in times if _is_valid(time)] or [60]))
+    trusted_indexes = _find_consistent_indexes(times)
+    if not trusted_indexes:
+        return list(periods)
+    duration = median_high(times[index].end - times[index].start for index in trusted_indexes)
     repaired: list[Period] = []
-    for period, time, following in zip(periods, times, [*times[1:], None], strict=True):
-        previous = repaired[-1].time if repaired else None
-        repaired_time = _repair_time(time, previous, following, usual_duration)
-        repaired.append(replace(period, time=repaired_time, is_inferred=repaired_time != time))
+    for index, (period, time) in enumerate(zip(periods, times, strict=True)):
+        if index in trusted_indexes:
+            repaired.append(period)
+            continue
+        earliest = repaired[-1].time.end if repaired and repaired[-1].time else None
+        latest = next((times[later_index].start for later_index in trusted_indexes if later_index > index), None)
+        repaired.append(replace(period, time=_repair_time(time, earliest, latest, duration), is_inferred=True))
     gaps = [_create_gap_period(earlier, later, text_height) for earlier, later in pairwise(repaired)]
     return sorted([*repaired, *filter(None, gaps)], key=lambda period: period.span.start)
+
+
+def _find_consistent_indexes(times: Sequence[TimeRange]) -> list[int]:
+    """Return the longest subsequence of valid ranges in which each follows the last, preferring exact joins."""
+
+    def score_chain(chain: list[int]) -> float:
+        return len(chain) + 0.1 * sum(times[earlier].end == times[later].start for earlier, later in pairwise(chain))
+
+    chains: list[list[int]] = [[]]
+    for index, time in enumerate(times):
+        if _is_valid(time) and time.start % 5 <= 1 and time.end % 5 in (0, 4):
+            candidates = [
+                [*chain, index]
+                for chain in chains
+                if not chain or times[chain[-1]].end <= time.start + MAX_OVERLAP_MINUTES
+            ]
+            chains.append(max(candidates, key=score_chain))
+    return max(chains, key=score_chain)
 
 
 def _is_valid(time: TimeRange) -> bool:
     return 0 < time.end - time.start <= MAX_PERIOD_MINUTES
 
 
-def _repair_time(time: TimeRange, previous: TimeRange | None, following: TimeRange | None, duration: int) -> TimeRange:
-    earliest = previous.end if previous else time.end - MAX_PERIOD_MINUTES
-    latest = following.start if following and following.start > earliest else earliest + 2 * MAX_PERIOD_MINUTES
-    if _is_valid(time) and time.start >= earliest - MAX_OVERLAP_MINUTES and (time.end <= latest + MAX_OVERLAP_MINUTES):
-        return time
+def _repair_time(time: TimeRange, earliest: int | None, latest: int | None, duration: int) -> TimeRange:
+    """Return the range between the neighbours that keeps most of `time` and is closest to the usual `duration`."""
+    starts = [time.start, *filter(None, [earliest])]
+    ends = [time.end, *filter(None, [latest])]
     candidates = [
-        TimeRange(time.start, latest),
-        TimeRange(earliest, time.end),
-        TimeRange(earliest, latest),
-        TimeRange(time.start, time.start + duration),
-        TimeRange(time.end - duration, time.end),
+        *(TimeRange(start, end) for start in starts for end in ends),
+        *(TimeRange(start, start + duration) for start in starts),
+        *(TimeRange(end - duration, end) for end in ends),
     ]
+
+    def calculate_cost(candidate: TimeRange) -> float:
+        known_count = (candidate.start in starts) + (candidate.end in ends)
+        read_count = bool({candidate.start, candidate.end} & {time.start, time.end}) + (candidate == time)
+        return abs(candidate.end - candidate.start - duration) / duration - 0.3 * known_count - 0.5 * read_count
+
     fitting = [
         candidate
         for candidate in candidates
-        if _is_valid(candidate) and earliest <= candidate.start and candidate.end <= latest
+        if _is_valid(candidate) and (earliest or 0) <= candidate.start and candidate.end <= (latest or candidate.end)
     ]
-    return min(fitting, key=lambda candidate: abs(candidate.end - candidate.start - duration), default=time)
+    return min(fitting, key=calculate_cost, default=TimeRange(starts[-1], starts[-1]))
 
 
 def _create_gap_period(earlier: Period, later: Period, text_height: float) -> Period | None:

@@ -7,6 +7,7 @@ from recognition.layout.time_axis import TimeAxis
 from recognition.syntax.times import NOON, TimeRange, extract_start_time, extract_time_range
 
 ROUNDING_MINUTES = 5
+MAX_SNAP_MINUTES = 7
 MAX_START_DIFFERENCE_MINUTES = 180
 
 
@@ -70,11 +71,8 @@ def _place_by_position(
 
 def _read_scale(times: TimeAxis, position: float, text_height: float) -> int:
     """Return the time at `position`, preferring a heading, then a half hour, since blocks are drawn with margins."""
-    tolerance = 0.2 * text_height
-    for period in times.periods:
-        if period.time and abs(period.span.start - position) <= tolerance:
-            return period.time.start
     minutes = times.interpolate_time(position)
-    earliest, latest = times.interpolate_time(position - tolerance), times.interpolate_time(position + tolerance)
-    half_hour = round(minutes / 30) * 30
-    return half_hour if earliest <= half_hour <= latest else round(minutes / ROUNDING_MINUTES) * ROUNDING_MINUTES
+    tolerance = min(MAX_SNAP_MINUTES, times.interpolate_time(position + 0.25 * text_height) - minutes)
+    heading_times = [period.time.start for period in times.periods if period.time]
+    nearby_times = [time for time in [*heading_times, round(minutes / 30) * 30] if abs(time - minutes) <= tolerance]
+    return nearby_times[0] if nearby_times else round(minutes / ROUNDING_MINUTES) * ROUNDING_MINUTES

@@ -31,6 +31,11 @@ class TimeAxis:
     def span(self) -> Span:
         return enclose_spans(period.span for period in self.periods)
 
+    @property
+    def margin(self) -> float:
+        """How far beyond `span` a cell can reach, since a scale's outermost headings are often hidden."""
+        return self.periods[0].span.length * (2 if self.is_continuous else 0.5)
+
     def select_periods(self, span: Span) -> list[Period]:
         """Return the periods that `span` covers, or else the one that holds its centre."""
         covered = [period for period in self.periods if period.span.measure_overlap(span) > 0.45 * period.span.length]

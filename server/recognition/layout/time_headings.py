@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from statistics import median
 
-from recognition.geometry import Axis, Box, Span, enclose_spans, group_aligned
+from recognition.geometry import Axis, Box, Span, group_aligned
 from recognition.layout.day_axis import DayAxis
 from recognition.page import Page, TextLine, enclose_lines, group_by_cell, join_text
 from recognition.syntax.times import find_times, parse_period_number
@@ -13,7 +13,7 @@ from recognition.syntax.times import find_times, parse_period_number
 _OPEN_RANGE_PATTERN = re.compile(r"(?:-|to)$", re.IGNORECASE)
 _RANGE_END_PATTERN = re.compile(r"-|to", re.IGNORECASE)
 _FRAGMENT_PATTERN = re.compile(r"(?:[\d\W]|to|[ap]\.?m|noon)+", re.IGNORECASE)
-MAX_HEADER_GAP_TEXT_HEIGHTS = 4
+_TIME_ZONE_PATTERN = re.compile(r"GMT|UTC")
 
 
 def find_time_headings(page: Page, days: DayAxis) -> list[TextLine]:
@@ -23,8 +23,14 @@ def find_time_headings(page: Page, days: DayAxis) -> list[TextLine]:
     timed_lines = _select_nearest_strip([line for line in lines if find_times(line.text)], days, page.text_height)
     if not timed_lines:
         return []
-    strip = enclose_spans(line.box.get_span(days.axis) for line in timed_lines).expand(1.2 * page.text_height)
-    fragments = [line for line in lines if _is_fragment(line) and strip.contains(line.box.get_span(days.axis).center)]
+    strip = enclose_lines(timed_lines).get_span(days.axis).expand(1.2 * page.text_height)
+    fragments = [
+        line
+        for line in lines
+        if _is_fragment(line)
+        and strip.contains(line.box.get_span(days.axis).center)
+        and any(timed_line.cell.contains_center(line.box) for timed_line in timed_lines)
+    ]
     groups = group_aligned(timed_lines + fragments, lambda line: line.box.get_span(axis))
     headings = _join_wrapped_headings([_merge_lines(group) for group in groups], axis, page.text_height)
     return [heading for heading in headings if find_times(heading.text)]
@@ -44,6 +50,7 @@ def _select_header_lines(page: Page, days: DayAxis) -> list[TextLine]:
         line
         for line in page.lines
         if line.box.get_span(days.axis).center < days.span.start
+        and not _TIME_ZONE_PATTERN.search(line.text)
         and line.box.get_span(axis).center > days.heading_box.get_span(axis).end - 0.2 * page.text_height
     ]
 

@@ -4,7 +4,12 @@ import re
 from dataclasses import dataclass
 from enum import Enum
 
-from recognition.syntax.weekdays import DATE_PATTERN
+from recognition.syntax.patterns import BRACKET_PATTERN, FIELD_PATTERN, NOISE_PATTERN, SEPARATOR_PATTERN
+from recognition.syntax.words import has_academic_word
+
+_BRACKETED_QUALIFIER_PATTERN = re.compile(r"[LTP]|TH|PR|TU|Th|Pr|(?i:theory)")
+_BRACKETED_ROOM_PATTERN = re.compile(r"(?i:.*lab[ -]*(?:\d+|[IV]+)|[a-z]+ lab)|[A-Z]{2,3}[ -]?\d{1,2}|[A-Z][a-z]+: .+")
+_PADDING = " -:.,;'\"!?)]}"
 
 
 class Kind(Enum):
@@ -51,43 +56,14 @@ class Chunk:
         return any(field.kind is kind for field in self.fields)
 
 
-TITLE = r"(?:(?:Dr|Prof|Mrs?|Ms|Miss|Er|Engr|Shri|Smt|Sri|Sir)(?:\.|\b)|(?:DR|PROF|MRS?|MS|ER)\.|(?:PROF|MRS) )"
-CODE = (
-    r"(?:[A-Z]{2,9}[ -]?\d{3,5}[A-Z]{0,2}|(?=(?:\d*[A-Z]){2})(?=(?:[A-Z]*\d){2})[A-Z\d]{5,}|[A-Z]?\d{5,}[A-Z]?"
-    r"|[A-Z][a-z]{1,3}[A-Z]?-?\d{3,4})"
-)
-_ROOM_NUMBER = r"[A-Z]{0,4}[ -]?\d[\w.-]*"
-_FIELD_PATTERN = re.compile(
-    r"(?<![A-Za-z\d])(?:"
-    rf"(?i:teacher|faculty|instructors?|lecturer|staff) ?: ?(?P<teacher_1>.*)"
-    rf"|(?P<teacher_2>{TITLE} ?[A-Z][A-Za-z. ]*?(?= [A-Z]*-?\d| ?[^A-Za-z. ]| Room|$)|[A-Z]\w+ (?i:sir|ma'?a?m|madam))"
-    r"|(?i:room|venue|location|loc) ?: ?(?P<room_1>.+)"
-    rf"|(?:(?i:(?:class ?)?room|rm)[ .]*(?i:no)?[ .:#-]*|R[#:] ?|@ ?)(?P<room_2>{_ROOM_NUMBER})"
-    rf"|(?P<room_3>(?:LHC?|LT|CR|NB|(?i:hall))[ -]?[A-Z]?\d[\w-]*)"
-    r"|(?i:batch|group|grp|gr)[ .:-]*(?P<group_1>[A-Z]?\d{1,2}|[A-Z]|I{1,3}|IV)"
-    r"|(?P<group_2>[A-Z]\d?)[ -](?i:batch|group)"
-    r"|(?P<group_3>[A-HPST][1-9](?: ?[,&+] ?[A-HPST][1-9](?![ :-]+[A-Z]{2}))*|[BG]-[1-9])"
-    r"|(?P<room_4>(?i:lab)[ -]?[A-Z]{0,2}-?\d{2,4}[A-Z]?)"
-    rf"|(?P<code>{CODE})(?:[-.](?:\d{{1,3}}[A-Z]{{0,2}}|[A-Z]\d{{0,2}}))?"
-    r"|(?P<room_5>[A-Z] ?-? ?\d{3,4}(?:[A-Z]| [A-D](?= ))?|[A-Z]-?\d\d|\d{3,4}[A-Z]?|[A-Z]{2,3}-?\d\d)"
-    r"|(?P<qualifier>(?i:lab(?:oratory|s)?|practicals?|prac|tutorials?|tut|lecture|lect?|recitation|discussion))"
-    r")(?![A-Za-z\d])"
-)
-_BRACKETED_QUALIFIER_PATTERN = re.compile(r"[LTP]|TH|PR|TU|Th|Pr|(?i:theory)")
-_BRACKET_PATTERN = re.compile(r"[(\[{]([^()\[\]{}]*)(?:[)\]}]|$)")
-_SEPARATOR_PATTERN = re.compile(
-    r"(\s*\n\s*\n\s*|\s*(?:[/|;]|(?<!\+)\+(?=\s*\w))\s*|\s*\n\s*|,(?! ?[A-HPST][1-9]\b(?![ :-]+[A-Z]{2}))\s*)(?![^()\[\]]*[)\]])"
-)
-_NOISE_PATTERN = re.compile(
-    rf"(?i:{DATE_PATTERN.pattern})|https?:\S+|\S+@\S+\.\S+|\(\d{{5}}\)|(?i:\bw(?:ee)?ks?\b[ :]*\d[\d, -]*)|[<\u2190]-*|-*[>\u2192]|-{{2,}}|[*_=]+"
-)
-_PADDING = " -:.,;'\"!?)]}"
-
-
 def split_chunks(text: str) -> list[Chunk]:
-    parts = _SEPARATOR_PATTERN.split(_NOISE_PATTERN.sub(" ", text).strip())
+    parts = SEPARATOR_PATTERN.split(NOISE_PATTERN.sub(" ", text).strip())
     chunks = [
-        Chunk(part.strip(), tuple(_parse_fields(part.replace("\n", " "))), _classify_separator(separator))
+        Chunk(
+            " ".join(part.split()).strip(" -,"),
+            tuple(_parse_fields(part.replace("\n", " "))),
+            _classify_separator(separator),
+        )
         for separator, part in zip(["\n\n", *parts[1::2]], parts[::2], strict=True)
     ]
     return [chunk for chunk in chunks if chunk.fields]
@@ -100,23 +76,30 @@ def _classify_separator(text: str) -> Separator:
 
 
 def _parse_fields(text: str) -> list[Field]:
+    if (match := FIELD_PATTERN.fullmatch(text.strip())) and match.lastgroup == "room_labelled":
+        return [Field(Kind.ROOM, match["room_labelled"])]
     fields = []
-    for index, part in enumerate(_BRACKET_PATTERN.split(text)):
+    for index, part in enumerate(BRACKET_PATTERN.split(text)):
         is_bracketed = index % 2 == 1
         if is_bracketed and _BRACKETED_QUALIFIER_PATTERN.fullmatch(part.strip()):
             fields.append(Field(Kind.QUALIFIER, f"({part.strip()})", is_bracketed))
-        elif is_bracketed and re.fullmatch(r"(?i).*lab[ -]*(?:\d+|[IV]+)", part.strip()):
+        elif is_bracketed and _BRACKETED_ROOM_PATTERN.fullmatch(part.strip()):
             fields.append(Field(Kind.ROOM, part.strip(), is_bracketed))
         else:
-            fields += [Field(kind, value, is_bracketed) for kind, value in _scan_fields(part)]
+            fields += [
+                Field(kind, value, is_bracketed) for piece in part.split("\t") for kind, value in _scan_fields(piece)
+            ]
     return fields
 
 
 def _scan_fields(text: str) -> list[tuple[Kind, str]]:
     fields: list[tuple[Kind, str]] = []
     position = 0
-    for match in _FIELD_PATTERN.finditer(text):
+    for match in FIELD_PATTERN.finditer(text):
         group_name = str(match.lastgroup)
+        # "Prof. Ethics" is a subject.
+        if group_name == "teacher_titled" and not fields and match.start() == 0 and has_academic_word(match[0]):
+            continue
         fields += [(Kind.TEXT, text[position : match.start()]), (Kind(group_name.partition("_")[0]), match[group_name])]
         position = match.end()
     fields.append((Kind.TEXT, text[position:]))

@@ -15,7 +15,7 @@ MAX_CLASS_MINUTES = 9 * 60
 
 _TIME_PATTERN = re.compile(
     r"(?:(?<!\d)|(?<=[:.]\d\d))(?P<hour>2[0-3]|[01]?\d)"
-    r"(?:(?: ?[:.;] ?|[,h])(?P<minute>[0-5]\d)(?::00)?|(?P<compact_minute>[0-5][05])(?!\d)|(?!\d))"
+    r"(?:(?: ?[:.;] ?|[,h)])(?P<minute>[0-5]\d)(?::00)?|(?P<compact_minute>[0-5][05])(?!\d)|(?!\d))"
     r"(?:[ .]?(?P<meridiem>[ap]\.? ?m\.?(?![a-su-z])|[ap]\b|noon|nn?\b))?",
     re.IGNORECASE,
 )

@@ -25,7 +25,8 @@ _DAY_CODE_PATTERN = re.compile(rf"(?<![A-Za-z\d])(?:(?:{_DAY_WORD})(?:[ ,./&-]|a
 def parse_weekday_label(text: str) -> int | None:
     """Return the weekday of a heading such as "MON", "Tues." or "Wed 12 Mar", allowing for one misread letter."""
     letters = _LABEL_NOISE_PATTERN.sub("", text.lower().replace("m0n", "mon"))
-    if len(letters) < 2:
+    # Two letters and a bracket are a subject and its teacher.
+    if len(letters) < 2 or (len(letters) == 2 and "(" in text):
         return None
     for weekday, name in enumerate(WEEKDAY_NAMES, start=1):
         if name.startswith(letters) or letters in (f"{name}s", f"{name[:3]}s"):

@@ -6,6 +6,8 @@ import numpy as np
 from cv2.typing import MatLike
 from numpy.typing import NDArray
 
+from recognition.geometry import Span
+
 # An 8-bit image, indexed by row and column.
 Pixels: TypeAlias = MatLike
 FloatArray: TypeAlias = NDArray[np.float64]
@@ -20,3 +22,9 @@ def measure_quads(quads: Quads) -> tuple[FloatArray, FloatArray]:
 
 def measure_text_height(quads: Quads) -> float:
     return float(np.median(np.minimum(*measure_quads(quads))))
+
+
+def find_runs(is_set: NDArray[np.bool_]) -> list[Span]:
+    """Return the index ranges in which `is_set` is True."""
+    edges = np.flatnonzero(np.diff(is_set, prepend=False, append=False))
+    return [Span(start, end) for start, end in edges.reshape(-1, 2).tolist()]

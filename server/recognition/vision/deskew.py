@@ -16,6 +16,8 @@ PAGE_TEXT_HEIGHT = 28
 MAX_PAGE_SIDE = 2800
 MARGIN_TEXT_HEIGHTS = 6
 SEGMENT_DETECTION_SIDE = 900
+MAX_RULE_ANGLE = 0.15
+MIN_RULE_LENGTH_RADII = 8
 _MAP_STEP = 16
 
 
@@ -70,21 +72,32 @@ def deskew_image(image: UprightImage) -> DeskewedImage:
 
 
 def _estimate_warp(image: UprightImage, text_height: float) -> Warp:
-    widths, heights = measure_quads(image.quads)
-    baselines = image.quads[widths >= min(3, (widths / heights).max()) * heights * 0.99][:, :2]
-    runs, rises = (baselines[:, 1] - baselines[:, 0]).T
     text_start, text_end = image.quads.min(axis=(0, 1)), image.quads.max(axis=(0, 1))
-
+    radius = float((text_end - text_start).max() / 2)
     segments = _detect_segments(image.pixels)
     midpoints = segments.mean(axis=1)
     is_near_text = np.all((midpoints > text_start - text_height) & (midpoints < text_end + text_height), axis=1)
-    is_long = np.linalg.norm(segments[:, 1] - segments[:, 0], axis=1) > 1.5 * text_height
-    return fit_warp(
-        np.concatenate([segments[is_near_text & is_long], baselines]),
-        angle=float(np.median(np.arctan2(rises, runs))),
-        center=(text_start + text_end) / 2,
-        radius=float((text_end - text_start).max() / 2),
-    )
+    segments = segments[is_near_text & (_measure_lengths(segments) > 1.5 * text_height)]
+
+    widths, heights = measure_quads(image.quads)
+    baselines = image.quads[widths / heights >= np.median(widths / heights)][:, :2]
+    text_angle = float(np.median(_measure_angles(baselines)))
+    rule_segments = segments[np.abs(_measure_angles(segments) - text_angle) < MAX_RULE_ANGLE]
+    # Text regions give a coarser direction than rules, so they guide the warp only on a page with few rules.
+    if _measure_lengths(rule_segments).sum() > MIN_RULE_LENGTH_RADII * radius:
+        angle = float(np.median(_measure_angles(rule_segments)))
+        return fit_warp(segments, angle, (text_start + text_end) / 2, radius)
+    return fit_warp(np.concatenate([segments, baselines]), text_angle, (text_start + text_end) / 2, radius)
+
+
+def _measure_lengths(segments: FloatArray) -> FloatArray:
+    return np.hypot(*(segments[:, 1] - segments[:, 0]).T)
+
+
+def _measure_angles(segments: FloatArray) -> FloatArray:
+    """Return angles from the horizontal in radians, between -pi/2 and pi/2."""
+    runs, rises = (segments[:, 1] - segments[:, 0]).T
+    return (np.arctan2(rises, runs) + np.pi / 2) % np.pi - np.pi / 2
 
 
 def _detect_segments(pixels: Pixels) -> FloatArray:

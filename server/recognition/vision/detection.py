@@ -1,20 +1,22 @@
 """Text detection, and the quarter turns that make the text upright."""
 
 import math
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
 
 from recognition.vision.arrays import Pixels, Quads, measure_quads, measure_text_height
+from recognition.vision.ink import find_ink_rows
 from recognition.vision.ocr import OcrEngine
 
 DETECTION_PIXEL_COUNT = 750_000
 MAX_DETECTION_PIXEL_COUNT = 2_000_000
 MAX_DETECTION_SCALE = 2.0
-# Text heights in detector pixels: below the minimum, the detector joins neighbouring lines and misses short ones.
-MIN_DETECTED_TEXT_HEIGHT = 14
-TARGET_DETECTED_TEXT_HEIGHT = 20
+MIN_SCALE_GAIN = 1.2
+# Ink heights in detector pixels: below the minimum, the detector joins neighbouring lines and misses short ones.
+MIN_INK_HEIGHT = 6.5
+TARGET_INK_HEIGHT = 10
 ORIENTATION_SAMPLE_COUNT = 4
 UPRIGHT_CONFIDENCE = 0.97
 
@@ -26,30 +28,44 @@ class UprightImage:
     pixels: Pixels
     quads: Quads
     quarter_turn_count: int
+    detection_scale: float
 
 
 def detect_upright_text(pixels: Pixels, engine: OcrEngine) -> UprightImage:
     scale = min(MAX_DETECTION_SCALE, math.sqrt(DETECTION_PIXEL_COUNT / (pixels.shape[0] * pixels.shape[1])))
     quads = engine.detect_text(pixels, scale)
     if len(quads) == 0:
-        return UprightImage(pixels, quads, 0)
+        return UprightImage(pixels, quads, 0, scale)
     quarter_turn_count = _count_quarter_turns(pixels, quads, engine)
     if quarter_turn_count:
         pixels = np.ascontiguousarray(np.rot90(pixels, quarter_turn_count))
         quads = engine.detect_text(pixels, scale)
-    if len(quads) and measure_text_height(quads) * scale < MIN_DETECTED_TEXT_HEIGHT:
-        quads = _detect_small_text(pixels, quads, engine)
-    return UprightImage(pixels, quads, quarter_turn_count)
+    image = UprightImage(pixels, quads, quarter_turn_count, scale)
+    ink_height = _measure_ink_height(pixels, quads)
+    if ink_height and ink_height * scale < MIN_INK_HEIGHT:
+        return detect_text_again(image, TARGET_INK_HEIGHT / ink_height, engine)
+    return image
 
 
-def _detect_small_text(pixels: Pixels, quads: Quads, engine: OcrEngine) -> Quads:
-    """Detect again at a larger scale, in the part of `pixels` that `quads` occupy."""
-    text_height = measure_text_height(quads)
-    left, top = np.maximum(quads.min(axis=(0, 1)) - 4 * text_height, 0).astype(int)
-    right, bottom = (quads.max(axis=(0, 1)) + 4 * text_height).astype(int)
-    crop = pixels[top:bottom, left:right]
-    max_scale = math.sqrt(MAX_DETECTION_PIXEL_COUNT / (crop.shape[0] * crop.shape[1]))
-    return engine.detect_text(crop, min(TARGET_DETECTED_TEXT_HEIGHT / text_height, max_scale)) + np.array([left, top])
+def detect_text_again(image: UprightImage, scale: float, engine: OcrEngine) -> UprightImage:
+    """Detect at up to `scale` in the part of `image` that holds text."""
+    margin = 4 * measure_text_height(image.quads)
+    left, top = np.maximum(image.quads.min(axis=(0, 1)) - margin, 0).astype(int)
+    right, bottom = (image.quads.max(axis=(0, 1)) + margin).astype(int)
+    crop = image.pixels[top:bottom, left:right]
+    scale = min(scale, math.sqrt(MAX_DETECTION_PIXEL_COUNT / (crop.shape[0] * crop.shape[1])))
+    if scale < MIN_SCALE_GAIN * image.detection_scale:
+        return image
+    quads = engine.detect_text(crop, scale) + np.array([left, top])
+    return replace(image, quads=quads, detection_scale=scale) if len(quads) else image
+
+
+def _measure_ink_height(pixels: Pixels, quads: Quads) -> float | None:
+    """Return the height of the smaller print. The regions overstate it, most of all when it is too small to detect."""
+    gray_pixels = cv2.cvtColor(pixels, cv2.COLOR_BGR2GRAY)
+    rows_by_quad = [find_ink_rows(_crop_quad(gray_pixels, quad)) for quad in quads]
+    heights = [max(row.length for row in rows) for rows in rows_by_quad if rows]
+    return float(np.percentile(heights, 35)) if heights else None
 
 
 def _count_quarter_turns(pixels: Pixels, quads: Quads, engine: OcrEngine) -> int:

@@ -17,7 +17,9 @@ THREAD_COUNT = 2
 DETECTOR_STRIDE = 32
 RECOGNIZER_HEIGHT = 48
 # Recognition time is proportional to crop width, and Latin text stays legible when condensed.
-RECOGNIZER_WIDTH_SCALE = 0.8
+CONDENSED_WIDTH_SCALE = 0.8
+EXPANDED_WIDTH_SCALE = 1.25
+CERTAIN_CONFIDENCE = 0.95
 MAX_RECOGNIZER_WIDTH = 2400
 
 _COMMON_PARAMETERS = {
@@ -73,7 +75,16 @@ class OcrEngine:
             return list(executor.map(self._read_crop, crops))
 
     def _read_crop(self, crop: Pixels) -> Reading:
-        width = round(crop.shape[1] / crop.shape[0] * RECOGNIZER_HEIGHT * RECOGNIZER_WIDTH_SCALE)
+        reading = self._read_at_width(crop, CONDENSED_WIDTH_SCALE)
+        if reading.confidence >= CERTAIN_CONFIDENCE:
+            return reading
+        stretched_crop = cv2.normalize(crop, np.empty(0), 0, 255, cv2.NORM_MINMAX)
+        return max(
+            reading, self._read_at_width(stretched_crop, EXPANDED_WIDTH_SCALE), key=lambda other: other.confidence
+        )
+
+    def _read_at_width(self, crop: Pixels, width_scale: float) -> Reading:
+        width = round(crop.shape[1] / crop.shape[0] * RECOGNIZER_HEIGHT * width_scale)
         resized_crop = resize_pixels(crop, min(max(width, 8), MAX_RECOGNIZER_WIDTH), RECOGNIZER_HEIGHT)
         output = cast(TextRecOutput, self._recognizer(resized_crop))
         return Reading(output.txts[0], output.scores[0]) if output.txts else Reading("", 0)

@@ -10,26 +10,48 @@ from recognition.geometry import Axis, Box, Span
 from recognition.page import Page, TextLine
 from recognition.vision.arrays import Pixels
 from recognition.vision.deskew import DeskewedImage
+from recognition.vision.ink import find_missed_text, fit_box_to_ink
 from recognition.vision.ocr import OcrEngine
 from recognition.vision.rules import Rules
 
 MIN_CONFIDENCE = 0.5
+MIN_MISSED_TEXT_CONFIDENCE = 0.8
+MAX_MISSED_BOX_COUNT = 60
 _DASH_PATTERN = re.compile("[\u2010-\u2015\u2212\u4e00~]")
 # The model also knows Chinese and pictographs, which it returns for icons, arrows and stamps.
 _NON_LATIN_PATTERN = re.compile("[^ -\u024f\u2190\u2192]")
 
 
 def recognize_text(image: DeskewedImage, rules: Rules, engine: OcrEngine) -> Page:
-    boxes = [part for box in image.text_boxes for part in _split_at_rules(box, rules, image.text_height)]
+    gray_pixels = cv2.cvtColor(image.pixels, cv2.COLOR_BGR2GRAY)
+    detected_boxes = [
+        line_box
+        for box in image.text_boxes
+        for part in _split_at_rules(box, rules, image.text_height)
+        for line_box in (
+            [part] if _is_vertical(box, image.text_height) else fit_box_to_ink(gray_pixels, part, image.text_height)
+        )
+    ]
+    missed_boxes = find_missed_text(gray_pixels, image.text_boxes, rules, image.text_height)[:MAX_MISSED_BOX_COUNT]
+    lines = [
+        *_read_boxes(image, detected_boxes, rules, engine, MIN_CONFIDENCE),
+        *_read_boxes(image, missed_boxes, rules, engine, MIN_MISSED_TEXT_CONFIDENCE),
+    ]
+    return Page(tuple(lines), rules, image.text_height, image.pixels)
+
+
+def _read_boxes(
+    image: DeskewedImage, boxes: list[Box], rules: Rules, engine: OcrEngine, min_confidence: float
+) -> list[TextLine]:
     candidates = [(box, crop) for box in boxes for crop in _create_crops(image, box)]
     readings = engine.read_crops([crop for _, crop in candidates])
     lines: dict[Box, TextLine] = {}
     for (box, _), reading in sorted(zip(candidates, readings, strict=True), key=lambda pair: pair[1].confidence):
         text = clean_text(reading.text)
-        if text and reading.confidence >= MIN_CONFIDENCE:
+        if text and reading.confidence >= min_confidence:
             is_vertical = _is_vertical(box, image.text_height)
             lines[box] = TextLine(text, box, rules.find_cell(box), reading.confidence, is_vertical)
-    return Page(tuple(lines[box] for box in boxes if box in lines), rules, image.text_height)
+    return [lines[box] for box in boxes if box in lines]
 
 
 def clean_text(text: str) -> str:

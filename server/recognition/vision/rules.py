@@ -7,10 +7,12 @@ import cv2
 import numpy as np
 
 from recognition.geometry import Axis, Box, Span
-from recognition.vision.arrays import FloatArray, Pixels
+from recognition.vision.arrays import FloatArray, Pixels, find_runs
 
 MIN_COVERAGE = 0.8
-MIN_EDGE_CONTRAST = 7
+# Thickening joins the two edges of a drawn line, and absorbs the slope that deskewing leaves.
+RULE_THICKNESS = 7
+MIN_EDGE_CONTRAST = 6
 NOISE_FACTOR = 3
 # JPEG ringing beside a strong edge stays below this fraction of the edge's contrast.
 MAX_RINGING_RATIO = 0.08
@@ -18,14 +20,15 @@ MAX_RINGING_RATIO = 0.08
 
 @dataclass(frozen=True)
 class Rules:
-    """Integral images of the rule masks. Both are indexed [position along the rule, position across it]."""
+    """`mask` marks every rule. Each integral image is indexed [position along its rules, position across them]."""
 
+    mask: Pixels
     vertical_integral: Pixels
     horizontal_integral: Pixels
 
     @staticmethod
     def from_masks(vertical_mask: Pixels, horizontal_mask: Pixels) -> "Rules":
-        return Rules(cv2.integral(vertical_mask), cv2.integral(horizontal_mask).T)
+        return Rules(vertical_mask | horizontal_mask, cv2.integral(vertical_mask), cv2.integral(horizontal_mask).T)
 
     def measure_coverage(self, axis: Axis, perpendicular_span: Span) -> FloatArray:
         """For each position on `axis`, return the fraction of `perpendicular_span` that a rule covers there."""
@@ -36,9 +39,10 @@ class Rules:
 
     def find_positions(self, axis: Axis, perpendicular_span: Span, min_coverage: float = MIN_COVERAGE) -> list[float]:
         """Return the positions on `axis` of the rules that cross `perpendicular_span`, in order."""
-        is_rule = self.measure_coverage(axis, perpendicular_span) >= min_coverage
-        run_edges = np.flatnonzero(np.diff(is_rule, prepend=False, append=False))
-        return [float(position) for position in run_edges.reshape(-1, 2).mean(axis=1)]
+        return [span.center for span in self._find_spans(axis, perpendicular_span, min_coverage)]
+
+    def _find_spans(self, axis: Axis, perpendicular_span: Span, min_coverage: float) -> list[Span]:
+        return find_runs(self.measure_coverage(axis, perpendicular_span) >= min_coverage)
 
     def find_cell(self, text_box: Box) -> Box:
         """Return the smallest ruled rectangle around `text_box`."""
@@ -52,11 +56,13 @@ class Rules:
 
     def _find_interval(self, axis: Axis, text_box: Box, perpendicular_span: Span) -> Span:
         center = text_box.get_span(axis).center
-        positions = self.find_positions(axis, perpendicular_span)
+        spans = self._find_spans(axis, perpendicular_span, MIN_COVERAGE)
         page_end = (self.vertical_integral if axis is Axis.X else self.horizontal_integral).shape[1] - 1
+        # Two rules close together form one span, of which only the near side bounds the cell.
+        reach = RULE_THICKNESS / 2 + 2
         return Span(
-            max((position for position in positions if position < center), default=0),
-            min((position for position in positions if position > center), default=page_end),
+            max((max(span.center, span.end - reach) for span in spans if span.center < center), default=0),
+            min((min(span.center, span.start + reach) for span in spans if span.center > center), default=page_end),
         )
 
 
@@ -64,10 +70,8 @@ def detect_rules(pixels: Pixels, text_boxes: Sequence[Box], text_height: float) 
     transposed_boxes = [Box(box.y, box.x) for box in text_boxes]
     vertical_mask = cv2.transpose(_detect_horizontal_edges(cv2.transpose(pixels), transposed_boxes, 0.8 * text_height))
     horizontal_mask = _detect_horizontal_edges(pixels, text_boxes, 1.2 * text_height)
-    # Thickening joins the two edges of a drawn line, and absorbs the slope that deskewing leaves.
-    thickness = round(text_height / 8) * 2 + 1
-    vertical_mask = cv2.dilate(vertical_mask, np.ones((3, thickness), np.uint8))
-    horizontal_mask = cv2.dilate(horizontal_mask, np.ones((thickness, 3), np.uint8))
+    vertical_mask = cv2.dilate(vertical_mask, np.ones((3, RULE_THICKNESS), np.uint8))
+    horizontal_mask = cv2.dilate(horizontal_mask, np.ones((RULE_THICKNESS, 3), np.uint8))
     _erase_highlights(vertical_mask, horizontal_mask, text_height)
     return Rules.from_masks(vertical_mask, horizontal_mask)
 

@@ -15,6 +15,8 @@ _RIDGE_WEIGHTS = np.diag(0.002 * _EXPONENTS.sum(axis=1) ** 2)
 # Each round of the robust fit ignores slopes further than this from the previous round's result.
 _SLOPE_TOLERANCES = (0.15, 0.08, 0.04, 0.02, 0.012)
 _MAX_SLOPE = 0.4
+_ALIGNED_SLOPE = 0.004
+_MIN_ALIGNED_RATIO = 0.85
 _MAX_EXTRAPOLATION = 1.2
 _INVERSION_STEP_COUNT = 12
 
@@ -47,10 +49,19 @@ class Warp:
 
 def fit_warp(segments: FloatArray, angle: float, center: FloatArray, radius: float) -> Warp:
     """Fit a warp to `segments` of shape (count, 2, 2), on a page whose text runs at about `angle` radians."""
+    if _is_axis_aligned(segments):
+        return Warp(center, radius, np.eye(2), np.zeros(len(_EXPONENTS)), np.zeros(len(_EXPONENTS)))
     rotation = np.array([[np.cos(angle), -np.sin(angle)], [np.sin(angle), np.cos(angle)]])
     normalized_segments = (segments - center) @ rotation / radius
     x_coefficients = _fit_horizontal_segments(normalized_segments[..., ::-1])
     return Warp(center, radius, rotation, x_coefficients, _fit_horizontal_segments(normalized_segments))
+
+
+def _is_axis_aligned(segments: FloatArray) -> bool:
+    """Return whether `segments` come from a screenshot, which a fit to their noise would only bend."""
+    deviations, lengths = np.sort(np.abs(segments[:, 1] - segments[:, 0]), axis=1).T
+    weights = lengths**2
+    return bool(weights[deviations <= _ALIGNED_SLOPE * lengths].sum() >= _MIN_ALIGNED_RATIO * weights.sum())
 
 
 def _calculate_terms(points: FloatArray) -> FloatArray:

@@ -1,0 +1,118 @@
+"""Finds the rows and columns of weekday headings."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from itertools import pairwise
+from statistics import median
+
+from rapidfuzz import fuzz
+
+from recognition.geometry import Axis, Box, Span, group_aligned
+from recognition.page import Page, TextLine, enclose_lines, group_by_cell, join_text
+from recognition.syntax.weekdays import WEEKDAY_NAMES, parse_day_order, parse_weekday_initial, parse_weekday_label
+
+MIN_INITIAL_COUNT = 4
+MIN_MISREAD_SIMILARITY = 60
+
+
+@dataclass(frozen=True)
+class DayHeading:
+    """`is_day_order` is True for "Day 1", which is taken as Monday."""
+
+    weekday: int
+    line: TextLine
+    is_day_order: bool = False
+
+
+def find_day_heading_runs(page: Page, axis: Axis) -> list[list[DayHeading]]:
+    """Return the runs of two or more weekdays that follow one another along `axis`."""
+    lines = [*page.lines, *_join_stacked_letters(page)]
+    named_headings = [DayHeading(weekday, line) for line in lines if (weekday := parse_weekday_label(line.text))]
+    numbered_headings = [DayHeading(number, line, True) for line in lines if (number := parse_day_order(line.text))]
+    runs = _split_runs(named_headings + _find_initials(lines, axis), axis) or _split_runs(numbered_headings, axis)
+    return [_restore_skipped_days(page, _add_misread_ends(page, run, axis), axis) for run in runs]
+
+
+def _join_stacked_letters(page: Page) -> list[TextLine]:
+    """Return the words that are spelt downwards, one letter to a line."""
+    stacks = group_by_cell(line for line in page.lines if len(line.text) == 1)
+    return [replace(stack[0], text=join_text(stack), box=enclose_lines(stack)) for stack in stacks if len(stack) >= 3]
+
+
+def _find_initials(lines: Sequence[TextLine], axis: Axis) -> list[DayHeading]:
+    """Return one-letter headings, which count only inside a sequence such as M, T, W, Th, F."""
+    candidates = [line for line in lines if parse_weekday_initial(line.text) or parse_weekday_label(line.text)]
+    headings = []
+    for group in group_aligned(candidates, lambda line: line.box.get_span(axis.perpendicular)):
+        group.sort(key=lambda line: line.box.get_span(axis).center)
+        for first_weekday in range(7):
+            sequence = [DayHeading((first_weekday + index) % 7 + 1, line) for index, line in enumerate(group)]
+            initials = [heading for heading in sequence if heading.weekday in parse_weekday_initial(heading.line.text)]
+            name_count = sum(heading.weekday == parse_weekday_label(heading.line.text) for heading in sequence)
+            if len(initials) >= 2 and len(initials) + name_count == len(group) >= MIN_INITIAL_COUNT:
+                headings += initials
+    return headings
+
+
+def _split_runs(headings: Sequence[DayHeading], axis: Axis) -> list[list[DayHeading]]:
+    runs: list[list[DayHeading]] = []
+    for group in group_aligned(headings, lambda heading: heading.line.box.get_span(axis.perpendicular)):
+        runs.append([])
+        for heading in sorted(group, key=lambda heading: _get_center(heading, axis)):
+            weekdays = [earlier.weekday for earlier in runs[-1]]
+            # A weekday that returns after others starts a second table.
+            if heading.weekday in weekdays and heading.weekday != weekdays[-1]:
+                runs.append([])
+            runs[-1].append(heading)
+    return [run for run in runs if len({heading.weekday for heading in run}) >= 2]
+
+
+def _get_center(heading: DayHeading, axis: Axis) -> float:
+    return heading.line.box.get_span(axis).center
+
+
+def _measure_pitch(run: Sequence[DayHeading], axis: Axis) -> float:
+    return median(
+        (_get_center(later, axis) - _get_center(earlier, axis)) / max(1, (later.weekday - earlier.weekday) % 7)
+        for earlier, later in pairwise(run)
+    )
+
+
+def _add_misread_ends(page: Page, run: list[DayHeading], axis: Axis) -> list[DayHeading]:
+    """Add a first or last heading whose text only resembles the weekday that belongs there."""
+    pitch = _measure_pitch(run, axis)
+
+    def find_neighbour(heading: DayHeading, direction: int) -> list[DayHeading]:
+        weekday = (heading.weekday + direction - 1) % 7 + 1
+        return [
+            DayHeading(weekday, line)
+            for line in page.lines
+            if line.box.get_span(axis.perpendicular).is_aligned_with(heading.line.box.get_span(axis.perpendicular))
+            and 0.5 < direction * (line.box.get_span(axis).center - _get_center(heading, axis)) / pitch < 1.6
+            and len(line.text) >= 3
+            and weekday not in {other.weekday for other in run}
+            and "day" not in line.text.lower()[:4]
+            and fuzz.ratio(line.text.lower(), WEEKDAY_NAMES[weekday - 1][: len(line.text)]) >= MIN_MISREAD_SIMILARITY
+        ][:1]
+
+    return [*find_neighbour(run[0], -1), *run, *find_neighbour(run[-1], 1)]
+
+
+def _restore_skipped_days(page: Page, run: list[DayHeading], axis: Axis) -> list[DayHeading]:
+    """Insert a heading wherever the sequence skips a weekday and leaves room for it."""
+    pitch = _measure_pitch(run, axis)
+    headings = [run[0]]
+    for earlier, later in pairwise(run):
+        step = (later.weekday - earlier.weekday) % 7
+        distance = _get_center(later, axis) - _get_center(earlier, axis)
+        ruled_gap = later.line.cell.get_span(axis).start - earlier.line.cell.get_span(axis).end
+        is_unruled = ruled_gap < -page.text_height
+        has_room = len(run) > 2 and distance > (step - 0.4) * pitch if is_unruled else ruled_gap > page.text_height / 2
+        for offset in range(1, step if has_room and step <= 3 else 0):
+            center = _get_center(earlier, axis) + distance * offset / step
+            span = Span(center, center).expand(page.text_height / 2)
+            box = Box.from_spans(axis, span, earlier.line.box.get_span(axis.perpendicular))
+            line = TextLine("", box, page.rules.find_cell(box))
+            headings.append(replace(earlier, weekday=(earlier.weekday + offset - 1) % 7 + 1, line=line))
+        headings.append(later)
+    return headings
