@@ -75,7 +75,7 @@ export function HolidayFormFields({ form }: { form: HolidayForm }) {
               label="Who has the day off?"
               hint={
                 state.value === 'batch'
-                  ? `Every section of ${section.batchName}. A section that still has classes can opt out.`
+                  ? `Every section of ${section.batchName}. Each can opt out.`
                   : `Everyone in ${section.batchName}, ${section.name}.`
               }
             >

@@ -32,19 +32,14 @@ export function HolidayRow({ holiday, onPress }: { holiday: Holiday; onPress(): 
   const today = useToday()
   const { name, scope, startDate, endDate, isExempt } = holiday
   const isInForce = !isExempt && today <= endDate
-  const summary = joinDetails(formatHolidayDates(holiday), scope !== 'user' && SCOPE_LABELS[scope])
+  const summary = joinDetails(formatHolidayDates(holiday), scope === 'batch' && SCOPE_LABELS.batch)
 
   return (
     <ListRow
       leading={<DateTile date={startDate} tone={isInForce ? 'info' : 'neutral'} />}
       title={name}
       subtitle={[summary, describeAnnouncer(holiday)].filter(Boolean).join('\n')}
-      trailing={
-        <>
-          {isExempt && <Chip tone="warning" label="Opted out" />}
-          {isInForce && startDate <= today && <Chip tone="info" dot label="Now" />}
-        </>
-      }
+      trailing={isExempt && <Chip tone="warning" label="Opted out" />}
       onPress={onPress}
     />
   )

@@ -81,6 +81,14 @@ export function HolidaySheet({ holiday, onOpenDay, onClose }: HolidaySheetProps)
           title={SCOPE_LABELS[holiday.scope]}
           subtitle={describeAnnouncer(holiday) ?? undefined}
         />
+        {holiday.scope === 'batch' && holiday.announcingSectionName && (
+          <ListRow
+            icon="school-outline"
+            iconTone="info"
+            title={holiday.announcingSectionName}
+            subtitle="The section that announced it"
+          />
+        )}
       </RowGroup>
     </Sheet>
   )

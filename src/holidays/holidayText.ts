@@ -16,10 +16,9 @@ export function formatHolidayDates({ startDate, endDate }: Pick<Holiday, 'startD
 }
 
 /** Returns null for a student's own day off. The announcer has no name once their account is deleted. */
-export function describeAnnouncer({ scope, announcedByName, announcingSectionName }: Holiday): string | null {
+export function describeAnnouncer({ scope, announcedByName }: Holiday): string | null {
   if (scope === 'user') return null
-  const sectionSuffix = scope === 'batch' && announcingSectionName ? ` (${announcingSectionName})` : ''
-  return `Announced by ${announcedByName ?? 'a maintainer'}${sectionSuffix}`
+  return `Announced by ${announcedByName ?? 'a maintainer'}`
 }
 
 /** A section announces holidays, and the owner of a personal timetable adds days off. */

@@ -18,7 +18,8 @@ export function HolidaysScreen({ navigation }: StackScreenProps<'Holidays'>) {
   const { holidays, ownerType } = useStudentData(selectTimetable)
   const { label } = useStudentData(selectEnrollment)
   const canEdit = useStudentData(selectCanEditTimetable)
-  const { coming, past } = partitionHolidays(holidays, useToday())
+  const today = useToday()
+  const { coming, past } = partitionHolidays(holidays, today)
   // A copy, so that the sheet outlives the sync that removes a deleted holiday.
   const [selectedHoliday, setSelectedHoliday] = useState<Holiday | null>(null)
   const wording = getHolidayWording(ownerType)
@@ -36,7 +37,8 @@ export function HolidaysScreen({ navigation }: StackScreenProps<'Holidays'>) {
         trailing={<SyncChip />}
         onBack={navigation.goBack}
         sections={[
-          { key: 'coming', title: 'Coming up', data: coming },
+          { key: 'current', title: 'Today', data: coming.filter(({ startDate }) => startDate <= today) },
+          { key: 'coming', title: 'Coming up', data: coming.filter(({ startDate }) => startDate > today) },
           { key: 'past', title: 'Past', data: past },
         ]}
         keyExtractor={({ id }) => id}
