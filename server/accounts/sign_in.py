@@ -60,7 +60,7 @@ def request_code(email: str) -> None:
         email=email, defaults={"code_hash": hash_code(email, code), "expires_at": timezone.now() + CODE_LIFETIME}
     )
     # argsrepr keeps the code out of the worker's log.
-    send_sign_in_code.apply_async((email, code), expires=CODE_LIFETIME.total_seconds(), argsrepr="(redacted)")
+    send_sign_in_code.s(email, code).set(expires=CODE_LIFETIME.seconds, argsrepr="(redacted)").delay()
 
 
 def verify_code(email: str, code: str) -> Session:

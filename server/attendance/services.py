@@ -30,7 +30,7 @@ def put_record(
     """
     require_date_begun(date)
     user = lock_user(user)
-    timetable_id = get_object_or_404(Slot.objects.values_list("timetable_id", flat=True), id=slot_id)
+    timetable_id = get_object_or_404(Slot, id=slot_id).timetable_id
     get_enrollment(user, timetable_id)
     if not Subject.objects.filter(id=subject_id, timetable_id=timetable_id).exists():
         raise InvalidFieldError("subjectId", "Must be a subject of the slot's timetable.")

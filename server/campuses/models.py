@@ -24,7 +24,7 @@ class CampusEntry(UuidModel):
     def __str__(self) -> str:
         return self.name
 
-    def save(self, **kwargs: Any) -> None:  # type: ignore[override]
+    def save(self, **kwargs: Any) -> None:
         self.normalized_name = normalize_name(self.name)
         self.search_text = build_search_text(self.name)
         super().save(**kwargs)

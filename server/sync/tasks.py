@@ -1,3 +1,5 @@
+from uuid import UUID
+
 import requests
 from celery import shared_task
 from django.conf import settings
@@ -8,7 +10,7 @@ RELAY_TIMEOUT_SECONDS = 10
 
 
 @shared_task(autoretry_for=(requests.RequestException,), retry_backoff=5, max_retries=5)
-def send_silent_update(timetable_ids: list[str]) -> None:
+def send_silent_update(timetable_ids: list[UUID]) -> None:
     """Asks the operator's relay to wake the phones that follow the timetables. The payload holds no user data."""
     member_devices = Device.objects.filter(user__membership__section__timetables__in=timetable_ids)
     owner_devices = Device.objects.filter(user__personal_timetables__in=timetable_ids)

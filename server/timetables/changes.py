@@ -17,6 +17,6 @@ def publish_change(timetables: QuerySet[Timetable]) -> None:
     """Marks a change that affects reminders, and wakes the followers' phones once it commits."""
     mark_changed(timetables)
     if settings.PUSH_RELAY_URL:
-        timetable_ids = [str(timetable_id) for timetable_id in timetables.values_list("id", flat=True)]
+        timetable_ids = list(timetables.values_list("id", flat=True))
         # robust: the change is committed and polling carries it, so a Redis outage must not fail the request.
         transaction.on_commit(lambda: send_silent_update.delay(timetable_ids), robust=True)

@@ -1,0 +1,6 @@
+"""Read by `gunicorn` in this directory. WEB_CONCURRENCY sets the process count and PORT the address."""
+
+wsgi_app = "config.wsgi:application"
+# Password hashing and image decoding release the GIL, so with threads they do not hold up the polls.
+# Each thread keeps one PostgreSQL connection.
+threads = 4
