@@ -1,11 +1,10 @@
-import { revalidateLogic, useForm } from '@tanstack/react-form'
-import { type ReactNode, useState } from 'react'
+import { revalidateLogic, useForm, useStore } from '@tanstack/react-form'
+import type { ReactNode } from 'react'
 import { z } from 'zod'
 
 import { SubmitButton } from '../auth/SubmitButton'
 import { useUpdateProfile } from '../auth/useUpdateProfile'
-import { ConfirmSheet } from '../ui/ConfirmSheet'
-import { Sheet } from '../ui/Sheet'
+import { FormSheet } from '../timetable/FormSheet'
 import { useToast } from '../ui/ToastProvider'
 import { toTextFieldProps } from '../ui/toTextFieldProps'
 
@@ -34,13 +33,13 @@ export function ProfileFieldSheet({
 }: ProfileFieldSheetProps) {
   const { showToast } = useToast()
   const update = useUpdateProfile()
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
   const form = useForm({
     defaultValues: { text: initialText },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: z.object({ text: schema }) },
     onSubmit: ({ value }) => update.mutate({ [fieldName]: schema.parse(value.text) }, { onSuccess: finishEditing }),
   })
+  const isDirty = useStore(form.store, (state) => !state.isDefaultValue)
   const submitForm = (): void => void form.handleSubmit()
 
   function finishEditing(): void {
@@ -48,32 +47,16 @@ export function ProfileFieldSheet({
     showToast({ message: successMessage })
   }
 
-  function requestClose(): void {
-    if (update.isPending) return
-    if (form.state.isDefaultValue) onClose()
-    else setIsConfirmingDiscard(true)
-  }
-
   return (
-    <Sheet
+    <FormSheet
       {...sheetProps}
-      visible
+      isDirty={isDirty}
       footer={<SubmitButton label="Save" error={update.error} loading={update.isPending} onPress={submitForm} />}
-      onClose={requestClose}
+      onClose={onClose}
     >
       <form.Field name="text">
         {(field) => renderInput({ ...toTextFieldProps(field), autoFocus: true, onSubmitEditing: submitForm })}
       </form.Field>
-      <ConfirmSheet
-        visible={isConfirmingDiscard}
-        title="Discard your changes?"
-        message="They haven't been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
-    </Sheet>
+    </FormSheet>
   )
 }
