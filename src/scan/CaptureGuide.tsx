@@ -4,6 +4,7 @@ import type { ImageOrigin } from '../services/imageSource'
 import { useServices } from '../services/ServicesContext'
 import { spacing } from '../theme/tokens'
 import { Banner } from '../ui/Banner'
+import { Button } from '../ui/Button'
 import { HeroCard } from '../ui/HeroCard'
 import type { IconName } from '../ui/Icon'
 import { ListRow } from '../ui/ListRow'
@@ -22,18 +23,24 @@ const FRAMING_TIPS: { icon: IconName; title: string; subtitle: string }[] = [
 const DENIAL_TEXT: Record<ImageOrigin, { title: string; message: string }> = {
   camera: {
     title: 'Camera access is off',
-    message: 'Rollbell needs it only to photograph your timetable. Choose a photo from your gallery, or allow it.',
+    message:
+      'Rollbell needs it only to photograph your timetable. Choose a photo from your gallery, or allow it in settings.',
   },
   gallery: {
     title: 'Photo access is off',
-    message: 'Rollbell needs it only to read the picture you choose. Take a photo instead, or allow it.',
+    message: 'Rollbell needs it only to read the picture you choose. Take a photo instead, or allow it in settings.',
   },
 }
 
 export function PermissionNotice({ deniedOrigin }: { deniedOrigin: ImageOrigin }) {
   const { device, reportError } = useServices()
-  const action = { label: 'Open settings', onPress: () => void device.openSystemSettings().catch(reportError) }
-  return <Banner tone="warning" icon="lock-closed-outline" {...DENIAL_TEXT[deniedOrigin]} action={action} />
+  const openSettings = (): void => void device.openSystemSettings().catch(reportError)
+  return (
+    <>
+      <Banner tone="warning" icon="lock-closed-outline" {...DENIAL_TEXT[deniedOrigin]} />
+      <Button variant="secondary" tone="warning" icon="settings-outline" label="Open settings" onPress={openSettings} />
+    </>
+  )
 }
 
 export function CaptureGuide() {

@@ -22,11 +22,11 @@ function ClassRow({ row, subject, isOverlapping, onPress }: ClassRowProps) {
   const times = isTimedRow(row)
     ? { start: formatTime(row.start), end: formatTime(row.end) }
     : { start: `P${row.period ?? ''}`, end: 'No time' }
-  const trailing = (
-    <>
+  const trailing = (row.needsReview || isOverlapping) && (
+    <View style={styles.chips}>
       {row.needsReview && <Chip label="Check" tone="warning" icon="eye-outline" />}
       {isOverlapping && <Chip label="Overlaps" tone="warning" icon="layers-outline" />}
-    </>
+    </View>
   )
 
   return (
@@ -83,5 +83,6 @@ export function ClassList({ rows, subjectById, overlappingIds, onEdit, onAdd }: 
 }
 
 const styles = StyleSheet.create({
+  chips: { alignItems: 'flex-start', gap: spacing.xs },
   day: { gap: spacing.xxs, marginTop: -spacing.xs },
 })

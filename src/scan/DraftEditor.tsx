@@ -5,20 +5,18 @@ import { spacing } from '../theme/tokens'
 import type { TimetableDraft } from '../timetable/timetableDraft'
 import type { TimetablePublisher } from '../timetable/usePublishTimetable'
 import { Button } from '../ui/Button'
-import { IconButton } from '../ui/IconButton'
 import { ScreenFrame } from '../ui/ScreenFrame'
 import { SegmentedControl, type SegmentedOption } from '../ui/SegmentedControl'
 import { useScrollProps } from '../ui/useScrollProps'
 import { DiscardDraftSheet } from './DiscardDraftSheet'
 import type { ReviewDraft } from './reviewDraft'
 import { ReviewLists, type ReviewView } from './ReviewLists'
+import { ReviewPhoto } from './ReviewPhoto'
 import { ReviewSheets } from './ReviewSheets'
 import { describeDraft } from './reviewText'
-import { type DraftUpdater, useDraftEditor } from './useDraftEditor'
-import { useDraftPhoto } from './useStoredDraft'
-import { ZoomablePhoto } from './ZoomablePhoto'
+import { type DraftActions, useDraftEditor } from './useDraftEditor'
+import { useDraftPhoto } from './useDraftPhoto'
 
-const PHOTO_WINDOW_FRACTION = 0.21
 /** In a window lower than this, at its text size, a pinned photo would leave too little room for the list. */
 const PINNED_MIN_WINDOW_HEIGHT = 700
 
@@ -28,21 +26,20 @@ const VIEW_OPTIONS: SegmentedOption<ReviewView>[] = [
   { value: 'times', label: 'Times' },
 ]
 
-type DraftEditorProps = {
+type DraftEditorProps = DraftActions & {
   title: string
   draft: ReviewDraft
   /** False until manual entry has its first edit. */
   hasChanges: boolean
   publisher: TimetablePublisher
-  updateDraft: DraftUpdater
   onSaved(savedDraft: TimetableDraft): void
   onDiscard(): void
   onBack(): void
 }
 
 export function DraftEditor(props: DraftEditorProps) {
-  const { title, draft, hasChanges, publisher, updateDraft, onSaved, onDiscard, onBack } = props
-  const editor = useDraftEditor(publisher.baseTimetable, draft, updateDraft)
+  const { title, draft, hasChanges, publisher, onSaved, onDiscard, onBack, ...draftActions } = props
+  const editor = useDraftEditor(publisher.baseTimetable, draft, draftActions)
   const photo = useDraftPhoto(draft)
   const [view, setView] = useState<ReviewView>('classes')
   const [isDiscarding, setIsDiscarding] = useState(false)
@@ -53,13 +50,7 @@ export function DraftEditor(props: DraftEditorProps) {
 
   const controls = (
     <>
-      {photo && (
-        <ZoomablePhoto
-          photo={photo}
-          height={height * PHOTO_WINDOW_FRACTION}
-          highlight={editor.selectedRow?.boundingBox ?? null}
-        />
-      )}
+      {photo && <ReviewPhoto photo={photo} rows={draft.rows} selectedRow={editor.selectedRow} />}
       {draft.rows.length > 0 && (
         <SegmentedControl label="Show" options={VIEW_OPTIONS} value={view} onChange={setView} />
       )}
@@ -71,11 +62,6 @@ export function DraftEditor(props: DraftEditorProps) {
       title={title}
       subtitle={describeDraft(draft)}
       onBack={onBack}
-      trailing={
-        photo && (
-          <IconButton icon="expand-outline" label="Enlarge photo" onPress={() => editor.openSheet({ kind: 'photo' })} />
-        )
-      }
       footer={<Button label="Save timetable" disabled={!canSave} onPress={editor.startSave} />}
     >
       {isPinned && <View style={styles.pinned}>{controls}</View>}

@@ -1,10 +1,7 @@
-import { useWindowDimensions } from 'react-native'
-
 import type { PickedImage } from '../services/imageSource'
 import { SlotFormSheet } from '../timetable/SlotFormSheet'
 import type { TimetableDraft } from '../timetable/timetableDraft'
 import type { TimetablePublisher } from '../timetable/usePublishTimetable'
-import { Sheet } from '../ui/Sheet'
 import { PeriodSheet } from './PeriodSheet'
 import { type ReviewDraft, toTimetableDraft } from './reviewDraft'
 import { RowSheet } from './RowSheet'
@@ -12,9 +9,6 @@ import { SaveSheet } from './SaveSheet'
 import { listReviewSubjects } from './subjectEditing'
 import { SubjectSheet } from './SubjectSheet'
 import type { DraftEditorState } from './useDraftEditor'
-import { ZoomablePhoto } from './ZoomablePhoto'
-
-const LARGE_PHOTO_WINDOW_FRACTION = 0.62
 
 type ReviewSheetsProps = {
   editor: DraftEditorState
@@ -26,7 +20,6 @@ type ReviewSheetsProps = {
 
 /** Renders the sheet that `editor` has open. */
 export function ReviewSheets({ editor, draft, photo, publisher, onSaved }: ReviewSheetsProps) {
-  const { height } = useWindowDimensions()
   const { sheet, closeSheet } = editor
   const timetable = publisher.baseTimetable
 
@@ -75,18 +68,6 @@ export function ReviewSheets({ editor, draft, photo, publisher, onSaved }: Revie
           onSubmit={(time) => editor.submitPeriod(sheet.period, time, sheet.savesAfterwards)}
           onClose={closeSheet}
         />
-      )
-    case 'photo':
-      return (
-        <Sheet visible title="Your photo" subtitle="Pinch or tap to zoom." onClose={closeSheet}>
-          {photo && (
-            <ZoomablePhoto
-              photo={photo}
-              height={height * LARGE_PHOTO_WINDOW_FRACTION}
-              highlight={editor.selectedRow?.boundingBox ?? null}
-            />
-          )}
-        </Sheet>
       )
     case 'save':
       return <SaveSheet draft={draft} publisher={publisher} onSaved={onSaved} onClose={closeSheet} />

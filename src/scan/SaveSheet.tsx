@@ -79,7 +79,7 @@ export function SaveSheet({ draft, publisher, onSaved, onClose }: SaveSheetProps
             <ListRow
               key={option.mode}
               title={option.title}
-              subtitle={`${option.description} · ${formatClassCount(buildDraft(baseTimetable, option.mode).slots.length)}`}
+              subtitle={`${option.description}\n${formatClassCount(buildDraft(baseTimetable, option.mode).slots.length)} a week afterwards`}
               selection="radio"
               selected={option.mode === mode}
               disabled={isPublishing}
@@ -88,7 +88,7 @@ export function SaveSheet({ draft, publisher, onSaved, onClose }: SaveSheetProps
           ))}
         </RowGroup>
       )}
-      {warnings.length > 0 && <Banner tone="warning" icon="alert-circle-outline" message={warnings.join(' ')} />}
+      {warnings.length > 0 && <Banner tone="warning" icon="alert-circle-outline" message={warnings.join('\n')} />}
       <SectionLabel title={summarizeChanges(changes) || 'No class changes'} />
       <TimetableChangeList changes={changes} />
     </Sheet>

@@ -58,7 +58,7 @@ export function SavedPanel({ savedDraft, isShared }: { savedDraft: TimetableDraf
       <EmptyState
         icon="checkmark-circle"
         title={TITLE}
-        message={isShared ? `${summary} Your section has it too.` : summary}
+        message={isShared ? `${summary}\nYour section has it too.` : summary}
       />
       {slots.length > 0 && <WeekThumbnail {...savedDraft} />}
     </View>

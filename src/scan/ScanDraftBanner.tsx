@@ -7,8 +7,9 @@ import { IconButton } from '../ui/IconButton'
 import { ListRow } from '../ui/ListRow'
 import { RowGroup } from '../ui/RowGroup'
 import { DiscardDraftSheet } from './DiscardDraftSheet'
+import type { DraftKind } from './draftStore'
 import { describeDraft } from './reviewText'
-import { type DraftKind, useStoredDraft } from './useStoredDraft'
+import { useStoredDraft } from './useStoredDraft'
 
 const ROW_BY_KIND = {
   scan: { title: 'Resume your scan', icon: 'scan-outline', discardLabel: 'Discard scan' },
@@ -35,6 +36,7 @@ export function DraftBanner({ kind, note, onResume }: { kind: DraftKind; note: s
           subtitle={`${describeDraft(draft)} · ${note}`}
           icon={icon}
           iconTone="warning"
+          chevron={false}
           onPress={onResume}
           action={
             <IconButton

@@ -115,7 +115,9 @@ export function SubjectSheet({ source, subjects, photo, onSubmit, onClose }: Sub
           </RowGroup>
         </Field>
       )}
-      <ColourPicker label="Colour" value={values.colour} onChange={(value) => form.setFieldValue('colour', value)} />
+      {!target && (
+        <ColourPicker label="Colour" value={values.colour} onChange={(value) => form.setFieldValue('colour', value)} />
+      )}
     </FormSheet>
   )
 }

@@ -7,14 +7,15 @@ import type { BoundingBox } from '../api/generated/types.gen'
 import type { PickedImage } from '../services/imageSource'
 import { createStylesHook } from '../theme/createStylesHook'
 import { themes } from '../theme/themes'
-import { borderWidths, durations, radii } from '../theme/tokens'
+import { borderWidths, durations, radii, spacing } from '../theme/tokens'
 import { useAnimatedNumber } from '../ui/useAnimatedNumber'
 import {
   fitPhoto,
   focusViewport,
-  FULL_VIEWPORT,
   panViewport,
+  type PhotoFocus,
   type PhotoLayout,
+  type Size,
   toggleZoom,
   type Viewport,
   zoomViewport,
@@ -26,14 +27,14 @@ type ZoomablePhotoProps = {
   photo: PickedImage
   height: number
   highlight: BoundingBox | null
-  /** Starts magnified on `highlight`. */
-  startsFocused?: boolean
+  /** What is in view at first. */
+  focus: PhotoFocus
 }
 
 /** Zooms by pinch or tap, and pans by drag. */
 export function ZoomablePhoto({ height, ...props }: ZoomablePhotoProps) {
   const styles = useStyles()
-  const [width, setWidth] = useState(0)
+  const [frame, setFrame] = useState<Size | null>(null)
 
   // On Android a sheet is a window of its own, outside the app's gesture root.
   return (
@@ -42,10 +43,10 @@ export function ZoomablePhoto({ height, ...props }: ZoomablePhotoProps) {
         accessible
         role="img"
         aria-label="Your timetable photo"
-        style={styles.fill}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={styles.window}
+        onLayout={({ nativeEvent: { layout } }) => setFrame({ width: layout.width, height: layout.height })}
       >
-        {width > 0 && <PhotoCanvas key={width} layout={fitPhoto({ width, height }, props.photo)} {...props} />}
+        {frame && frame.width > 0 && <PhotoCanvas key={frame.width} layout={fitPhoto(frame, props.photo)} {...props} />}
       </View>
     </GestureHandlerRootView>
   )
@@ -53,12 +54,10 @@ export function ZoomablePhoto({ height, ...props }: ZoomablePhotoProps) {
 
 type PhotoCanvasProps = Omit<ZoomablePhotoProps, 'height'> & { layout: PhotoLayout }
 
-function PhotoCanvas({ layout, photo, highlight, startsFocused }: PhotoCanvasProps) {
+function PhotoCanvas({ layout, photo, highlight, focus }: PhotoCanvasProps) {
   const styles = useStyles()
-  const [{ viewport, duration }, setMotion] = useState({
-    viewport: startsFocused && highlight ? focusViewport(layout, highlight) : FULL_VIEWPORT,
-    duration: 0,
-  })
+  const [initialViewport] = useState(() => focusViewport(layout, focus))
+  const [{ viewport, duration }, setMotion] = useState({ viewport: initialViewport, duration: 0 })
   const animation = { duration, useNativeDriver: true }
   const transform = [
     { translateX: useAnimatedNumber(viewport.x, animation) },
@@ -83,7 +82,9 @@ function PhotoCanvas({ layout, photo, highlight, startsFocused }: PhotoCanvasPro
     )
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onStart(({ x, y }) => moveViewport((current) => toggleZoom(layout, current, { x, y }), durations.slow))
+    .onStart(({ x, y }) =>
+      moveViewport((current) => toggleZoom(layout, current, initialViewport, { x, y }), durations.slow),
+    )
 
   return (
     <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), tap)}>
@@ -115,7 +116,8 @@ function PhotoCanvas({ layout, photo, highlight, startsFocused }: PhotoCanvasPro
 
 // The photo does not change with the theme, so neither does the highlight on it.
 const useStyles = createStylesHook(({ colors }) => ({
-  frame: { borderRadius: radii.card, overflow: 'hidden', backgroundColor: colors.inset },
+  frame: { padding: spacing.control, borderRadius: radii.card, backgroundColor: colors.inset },
+  window: { flex: 1, borderRadius: radii.md, overflow: 'hidden' },
   fill: { flex: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
   photo: { pointerEvents: 'none' },

@@ -1,4 +1,5 @@
 import type { ScannedSlot, Subject, Timetable } from '../api/generated/types.gen'
+import { zSubject } from '../api/generated/zod.gen'
 import { normalizeName } from '../common/text'
 import { createSubject, findSubjectByName } from '../timetable/draftEditing'
 import { findMatchingSubject } from '../timetable/rescanMatching'
@@ -6,6 +7,20 @@ import { listSubjects } from '../timetable/subjects'
 import type { ReviewDraft, ReviewRow } from './reviewDraft'
 
 type ScannedSubject = Pick<Subject, 'name' | 'code'> & { slots: ScannedSlot[] }
+
+const MAX_TEXT_LENGTH = zSubject.shape.name.maxLength ?? Infinity
+
+/** Recognition may read more text than a timetable can store. A slot that loses some needs a check. */
+function truncateSlotText(slot: ScannedSlot): ScannedSlot {
+  const truncatedSlot = { ...slot }
+  for (const field of ['subject', 'code', 'room', 'teacher', 'group'] as const) {
+    const text = slot[field]
+    if (text === null || text.length <= MAX_TEXT_LENGTH) continue
+    truncatedSlot[field] = text.slice(0, MAX_TEXT_LENGTH).trim()
+    truncatedSlot.needsReview = true
+  }
+  return truncatedSlot
+}
 
 /** Slots with one name are one subject, unless their codes differ. */
 function groupBySubject(slots: ScannedSlot[]): ScannedSubject[] {
@@ -48,7 +63,7 @@ export function createScanDraft(
   slots: ScannedSlot[],
   createUuid: () => string,
 ): ReviewDraft {
-  const scannedSubjects = groupBySubject(slots)
+  const scannedSubjects = groupBySubject(slots.map(truncateSlotText))
   const matches = matchSubjects(timetable, scannedSubjects)
   const draft: ReviewDraft = { timetableId: timetable.id, baseRows: [], scan, subjects: [], scannedNames: {}, rows: [] }
 

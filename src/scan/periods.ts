@@ -57,8 +57,10 @@ export function setPeriodTime(draft: ReviewDraft, periodKey: string, time: TimeR
   const periods = listPeriods(draft.rows)
   const previousTime = periods.find(({ key }) => key === periodKey)?.time
   const rows = draft.rows.map((row) => {
-    if (getPeriodKey(row) === periodKey) return { ...row, start: time.start, end: time.end }
-    return previousTime ? moveSharedBoundary(row, periods, previousTime, time) : row
+    if (getPeriodKey(row) !== periodKey)
+      return previousTime ? moveSharedBoundary(row, periods, previousTime, time) : row
+    // Recognition flags every row without a time, and this answers that doubt.
+    return { ...row, start: time.start, end: time.end, needsReview: row.needsReview && isTimedRow(row) }
   })
   return { ...draft, rows }
 }

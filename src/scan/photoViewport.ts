@@ -9,12 +9,13 @@ export type Viewport = Point & { scale: number }
 /** `photo` is the size at which the whole photo fits `frame`. */
 export type PhotoLayout = { frame: Size; photo: Size }
 
+/** A part of the photo, and the fraction of the frame that it fills. */
+export type PhotoFocus = { box: BoundingBox; fill: number }
+
 export const FULL_VIEWPORT: Viewport = { scale: 1, x: 0, y: 0 }
 
-const MAX_SCALE = 12
+const MAX_SCALE = 20
 const TAP_SCALE = 3
-/** The part of the frame that a focused cell fills, which leaves its neighbours in view. */
-const FOCUS_FILL = 0.6
 
 const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value))
 
@@ -41,16 +42,25 @@ export function zoomViewport(layout: PhotoLayout, viewport: Viewport, factor: nu
   return panViewport(layout, { ...viewport, scale }, offset)
 }
 
-export function toggleZoom(layout: PhotoLayout, viewport: Viewport, anchor: Point): Viewport {
-  if (viewport.scale > 1) return FULL_VIEWPORT
-  // A tall screenshot is a narrow strip in a wide frame, so it must at least fill the frame's width.
-  return zoomViewport(layout, viewport, Math.max(TAP_SCALE, layout.frame.width / layout.photo.width), anchor)
+/** Magnifies about `anchor`, or returns to `initial` when the photo is magnified beyond it already. */
+export function toggleZoom(layout: PhotoLayout, viewport: Viewport, initial: Viewport, anchor: Point): Viewport {
+  return viewport.scale > initial.scale ? initial : zoomViewport(layout, viewport, TAP_SCALE, anchor)
 }
 
-export function focusViewport(layout: PhotoLayout, box: BoundingBox): Viewport {
+/** Returns the smallest box around `boxes`, or the whole photo when there are none. */
+export function encloseBoxes(boxes: BoundingBox[]): BoundingBox {
+  if (boxes.length === 0) return { x: 0, y: 0, width: 1, height: 1 }
+  const x = Math.min(...boxes.map((box) => box.x))
+  const y = Math.min(...boxes.map((box) => box.y))
+  const right = Math.max(...boxes.map((box) => box.x + box.width))
+  const bottom = Math.max(...boxes.map((box) => box.y + box.height))
+  return { x, y, width: right - x, height: bottom - y }
+}
+
+export function focusViewport(layout: PhotoLayout, { box, fill }: PhotoFocus): Viewport {
   const { frame, photo } = layout
   const fillingScale = Math.min(frame.width / (box.width * photo.width), frame.height / (box.height * photo.height))
-  const scale = clamp(fillingScale * FOCUS_FILL, 1, MAX_SCALE)
+  const scale = clamp(fillingScale * fill, 1, MAX_SCALE)
   const offset = {
     x: (0.5 - box.x - box.width / 2) * photo.width * scale,
     y: (0.5 - box.y - box.height / 2) * photo.height * scale,

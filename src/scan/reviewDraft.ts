@@ -7,12 +7,10 @@ import type { LocalTime } from '../time/calendar'
 import { listSubjects } from '../timetable/subjects'
 import { createDraft, type TimetableDraft } from '../timetable/timetableDraft'
 
-const reviewRowSchema = zScannedSlot
-  .omit({ subject: true, code: true })
-  .extend({
-    ...zSlot.pick({ id: true, subjectId: true, weekParity: true }).shape,
-    boundingBox: zBoundingBox.nullable(),
-  })
+const reviewRowSchema = zScannedSlot.omit({ subject: true, code: true }).extend({
+  ...zSlot.pick({ id: true, subjectId: true, weekParity: true }).shape,
+  boundingBox: zBoundingBox.nullable(),
+})
 
 export const reviewDraftSchema = z.object({
   timetableId: z.uuid(),
@@ -30,6 +28,7 @@ export const reviewDraftSchema = z.object({
 export type ReviewDraft = z.infer<typeof reviewDraftSchema>
 /** A class in review. `start` and `end` are null while only its `period` is known. */
 export type ReviewRow = z.infer<typeof reviewRowSchema>
+export type DraftUpdate = (draft: ReviewDraft) => ReviewDraft
 export type TimedRow = ReviewRow & { start: LocalTime; end: LocalTime }
 
 const UNSCANNED_ROW_FIELDS = { period: null, needsReview: false, boundingBox: null }

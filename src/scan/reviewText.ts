@@ -1,4 +1,5 @@
 import { formatClassCount, joinDetails, normalizeName } from '../common/text'
+import { WEEKDAYS } from '../time/calendar'
 import { formatWeekday } from '../time/format'
 import type { ReviewDraft, ReviewRow } from './reviewDraft'
 import type { ReviewSubject } from './subjectEditing'
@@ -12,10 +13,12 @@ export function describeDraft({ scan, rows }: ReviewDraft): string {
   return joinDetails(`${formatClassCount(rows.length)} found`, doubtfulCount > 0 && `${doubtfulCount} to check`)
 }
 
-/** "4 classes · Mon, Wed, Fri". */
+/** "4 classes · Mon, Wed, Fri", or "5 classes · Mon–Fri" for three or more days in a row. */
 export function describeRows(rows: ReviewRow[]): string {
-  const weekdays = [...new Set(rows.map(({ weekday }) => weekday))].sort()
-  return joinDetails(formatClassCount(rows.length), weekdays.map((day) => formatWeekday(day, 'short')).join(', '))
+  const weekdays = WEEKDAYS.filter((weekday) => rows.some((row) => row.weekday === weekday))
+  const names = weekdays.map((weekday) => formatWeekday(weekday, 'short'))
+  const isRange = weekdays.length > 2 && Math.max(...weekdays) - Math.min(...weekdays) === weekdays.length - 1
+  return joinDetails(formatClassCount(rows.length), isRange ? `${names[0]}–${names.at(-1)}` : names.join(', '))
 }
 
 /** Null when the photo says the same as the subject's name. */

@@ -11,6 +11,7 @@ import { listUntimedPeriods, type Period, setPeriodTime } from './periods'
 import {
   applyTimetableDraft,
   deleteRow,
+  type DraftUpdate,
   findNextDoubtfulRow,
   putRow,
   type ReviewDraft,
@@ -25,15 +26,14 @@ export type OpenSheet =
   | { kind: 'subject'; source: ReviewSubject }
   /** `savesAfterwards` goes on to the save confirmation once every period has a time. */
   | { kind: 'period'; period: Period; savesAfterwards: boolean }
-  | { kind: 'photo' }
   | { kind: 'save' }
 
-export type DraftUpdater = (update: (draft: ReviewDraft) => ReviewDraft) => void
+export type DraftActions = { updateDraft(update: DraftUpdate): void; undoEdit(update: DraftUpdate): void }
 
 export type DraftEditorState = ReturnType<typeof useDraftEditor>
 
 /** Holds the open sheet and the selected row, and applies each sheet's result to the draft. */
-export function useDraftEditor(timetable: Timetable, draft: ReviewDraft, updateDraft: DraftUpdater) {
+export function useDraftEditor(timetable: Timetable, draft: ReviewDraft, { updateDraft, undoEdit }: DraftActions) {
   const { device } = useServices()
   const { showToast } = useToast()
   const [sheet, setSheet] = useState<OpenSheet | null>(null)
@@ -58,7 +58,7 @@ export function useDraftEditor(timetable: Timetable, draft: ReviewDraft, updateD
 
   function removeRow(row: ReviewRow): void {
     updateDraft((current) => deleteRow(current, row.id))
-    const undo = (): void => updateDraft((current) => putRow(current, row))
+    const undo = (): void => undoEdit((current) => putRow(current, row))
     showToast({ message: 'Class deleted', action: { label: 'Undo', onPress: undo } })
     // The next sheet would cover Undo, so only a confirmed row leads on to the next one.
     setSheet(null)
@@ -68,7 +68,7 @@ export function useDraftEditor(timetable: Timetable, draft: ReviewDraft, updateD
     updateDraft((current) => applySubjectEdit(current, source, edit))
     setSheet(null)
     if (edit.kind !== 'merge') return
-    showToast({ message: 'Subjects merged', action: { label: 'Undo', onPress: () => updateDraft(() => draft) } })
+    showToast({ message: 'Subjects merged', action: { label: 'Undo', onPress: () => undoEdit(() => draft) } })
   }
 
   function submitPeriod(period: Period, time: TimeRange, savesAfterwards: boolean): void {

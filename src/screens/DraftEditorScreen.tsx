@@ -3,7 +3,7 @@ import { useState } from 'react'
 import type { StackScreenProps } from '../navigation/routeParams'
 import { DraftEditor } from '../scan/DraftEditor'
 import { MaintainersOnlyPanel } from '../scan/MaintainersOnlyPanel'
-import { createManualDraft, rebaseDraft } from '../scan/reviewDraft'
+import { createManualDraft, type DraftUpdate, rebaseDraft } from '../scan/reviewDraft'
 import { SavedPanel } from '../scan/SavedPanel'
 import { useStoredDraft } from '../scan/useStoredDraft'
 import { useServices } from '../services/ServicesContext'
@@ -22,11 +22,20 @@ export function DraftEditorScreen({ navigation, route }: StackScreenProps<'ScanR
   const { device } = useServices()
   const canEdit = useStudentData(selectCanEditTimetable)
   const publisher = usePublishTimetable()
-  const { draft: storedDraft, updateDraft, discardDraft } = useStoredDraft(kind)
+  const { draft: storedDraft, getLatestDraft, replaceDraft, discardDraft } = useStoredDraft(kind)
   const [savedDraft, setSavedDraft] = useState<TimetableDraft | null>(null)
   const timetable = publisher.baseTimetable
   const title = kind === 'scan' ? 'Check your timetable' : 'Your week'
   const frameProps = { title, onBack: navigation.goBack }
+
+  function updateDraft(update: DraftUpdate): void {
+    replaceDraft(update(rebaseDraft(getLatestDraft() ?? createManualDraft(timetable), timetable)))
+  }
+
+  // An Undo toast can outlive its draft, and must not bring a saved or discarded one back.
+  function undoEdit(update: DraftUpdate): void {
+    if (getLatestDraft()) updateDraft(update)
+  }
 
   function handleSaved(draft: TimetableDraft): void {
     setSavedDraft(draft)
@@ -66,7 +75,8 @@ export function DraftEditorScreen({ navigation, route }: StackScreenProps<'ScanR
       draft={draft}
       hasChanges={storedDraft !== null}
       publisher={publisher}
-      updateDraft={(update) => updateDraft(draft, (latest) => update(rebaseDraft(latest, timetable)))}
+      updateDraft={updateDraft}
+      undoEdit={undoEdit}
       onSaved={handleSaved}
       onDiscard={handleDiscard}
     />
