@@ -13,6 +13,7 @@ export const sizes = {
   rowTextMinWidth: 112,
   headerTitleMinWidth: 150,
   timeColumn: 46,
+  twelveHourTimeColumn: 64,
   stripe: 4,
   dot: 5,
   iconTile: 38,

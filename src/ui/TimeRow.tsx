@@ -11,7 +11,7 @@ import { Text } from './Text'
 
 type TimeRowProps = RowContentProps & {
   start: string
-  end: string
+  end?: string
   colour: SubjectColour
   chevron?: boolean
   testID?: string
@@ -21,13 +21,21 @@ type TimeRowProps = RowContentProps & {
 export function TimeRow({ start, end, colour, testID, children, ...props }: TimeRowProps) {
   const leading = (
     <>
-      <View style={styles.times}>
+      <View style={start.length > 'HH:mm'.length ? styles.twelveHourTimes : styles.times}>
         <Text variant="label" tabular maxFontSizeMultiplier={maxFontScales.constrained}>
           {start}
         </Text>
-        <Text variant="caption" weight="medium" tone="muted" tabular maxFontSizeMultiplier={maxFontScales.constrained}>
-          {end}
-        </Text>
+        {end ? (
+          <Text
+            variant="caption"
+            weight="medium"
+            tone="muted"
+            tabular
+            maxFontSizeMultiplier={maxFontScales.constrained}
+          >
+            {end}
+          </Text>
+        ) : null}
       </View>
       <SubjectStripe colour={colour} />
     </>
@@ -43,5 +51,6 @@ export function TimeRow({ start, end, colour, testID, children, ...props }: Time
 
 const styles = StyleSheet.create({
   times: { minWidth: sizes.timeColumn },
+  twelveHourTimes: { minWidth: sizes.twelveHourTimeColumn },
   details: { gap: spacing.sm, paddingBottom: spacing.md },
 })
