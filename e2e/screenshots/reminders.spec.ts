@@ -1,5 +1,15 @@
 import { updateSubjectPreference } from '../../src/api/generated'
-import { addClasses, captureScreen, createUser, expect, getDate, putPastRecords, setUpSection, test } from '../support'
+import {
+  addClasses,
+  captureScreen,
+  createUser,
+  expect,
+  getDate,
+  putPastRecords,
+  setClock,
+  setUpSection,
+  test,
+} from '../support'
 import { announceHoliday, listSampleClasses } from '../support/holidays'
 import { setPermission } from '../support/reminders'
 
@@ -42,6 +52,17 @@ test('reminder settings', async ({ openApp }) => {
 
   await page.getByRole('button', { name: /^Database Lab/ }).click()
   await captureScreen(page, 'reminder-subject')
+})
+
+test('reminders on a 12-hour clock', async ({ openApp }) => {
+  const page = await openApp((await setUpStudent()).user)
+  await page.getByRole('tab', { name: 'Settings' }).click()
+  await page.evaluate(() => void (window.standIns.device.uses24HourClock = () => false))
+  await setClock(page, {})
+  await page.getByRole('switch', { name: /^Ask after class/ }).click()
+
+  await page.getByRole('button', { name: /^Upcoming reminders/ }).click()
+  await captureScreen(page, 'reminder-upcoming-12-hour')
 })
 
 test('reminder permission', async ({ openApp }) => {

@@ -1,14 +1,9 @@
-import { StyleSheet, View } from 'react-native'
-
 import { formatCount } from '../common/text'
-import { sizes } from '../theme/tokens'
-import { maxFontScales } from '../theme/typography'
 import { getWeekday, toLocalDateTime } from '../time/calendar'
 import { formatWeekday } from '../time/format'
 import { useTimeFormat } from '../time/useClock'
 import { ListRow } from '../ui/ListRow'
-import { SubjectStripe } from '../ui/SubjectStripe'
-import { Text } from '../ui/Text'
+import { TimeRow } from '../ui/TimeRow'
 import type { AgendaItem } from './reminderAgenda'
 
 export function AgendaRow({ item }: { item: AgendaItem }) {
@@ -20,23 +15,11 @@ export function AgendaRow({ item }: { item: AgendaItem }) {
     return <ListRow icon="notifications-off-outline" iconTone="info" title={holiday.name} subtitle={subtitle} />
   }
 
-  const { date, time } = toLocalDateTime(new Date(item.fireAt))
-  const leading = (
-    <>
-      <View style={styles.time}>
-        <Text variant="label" tabular maxFontSizeMultiplier={maxFontScales.constrained}>
-          {formatTime(time)}
-        </Text>
-        {date !== item.occurrence.date && (
-          <Text variant="caption" tone="muted" maxFontSizeMultiplier={maxFontScales.constrained}>
-            {formatWeekday(getWeekday(date), 'short')}
-          </Text>
-        )}
-      </View>
-      <SubjectStripe colour={item.occurrence.subject.colour} />
-    </>
+  const { fireAt, title, body, occurrence } = item
+  const { date, time } = toLocalDateTime(new Date(fireAt))
+  // A reminder that rings before midnight is listed under its class's date, so it names its own day.
+  const fireDay = date === occurrence.date ? undefined : formatWeekday(getWeekday(date), 'short')
+  return (
+    <TimeRow start={formatTime(time)} end={fireDay} colour={occurrence.subject.colour} title={title} subtitle={body} />
   )
-  return <ListRow leading={leading} title={item.title} subtitle={item.body} />
 }
-
-const styles = StyleSheet.create({ time: { minWidth: sizes.timeColumn } })

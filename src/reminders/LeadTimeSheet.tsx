@@ -20,7 +20,7 @@ export function LeadTimeSheet({ onClose }: { onClose(): void }) {
     <Sheet
       visible
       title="Remind me"
-      subtitle="How long before class? A subject with its own time keeps it."
+      subtitle="For every subject without a time of its own."
       onClose={onClose}
       footer={<Button label="Save" onPress={saveLeadTime} />}
     >

@@ -43,7 +43,7 @@ export function ReminderSample() {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: spacing.lg, paddingVertical: spacing.xl },
+  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
   notification: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: spacing.xxs },
 })

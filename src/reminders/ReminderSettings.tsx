@@ -9,6 +9,7 @@ import { ListRow } from '../ui/ListRow'
 import { RowGroup } from '../ui/RowGroup'
 import { SectionLabel } from '../ui/SectionLabel'
 import { SwitchRow } from '../ui/SwitchRow'
+import { ExactAlarmRow } from './ExactAlarmRow'
 import { LeadTimeSheet } from './LeadTimeSheet'
 import { PermissionBanner } from './PermissionBanner'
 import { useReminderState } from './ReminderManagerContext'
@@ -17,7 +18,7 @@ import { describeNextReminder, describeSubjectOverrides, formatLeadTime } from '
 
 export function ReminderSettings() {
   const navigation = useNavigation()
-  const { pushGateway, reportError } = useServices()
+  const { openExactAlarmSettings } = useServices().pushGateway
   const updateSettings = useUpdateSettings()
   const today = useToday()
   const timeFormat = useTimeFormat()
@@ -26,7 +27,6 @@ export function ReminderSettings() {
   const { permission, pendingReminders } = useReminderState((state) => state)
   const [isLeadTimeOpen, setIsLeadTimeOpen] = useState(false)
   const { remindersOn, defaultLeadMin, classEndPromptOn } = account.settings
-  const { openExactAlarmSettings } = pushGateway
 
   function describeStatus(): string {
     if (!remindersOn) return 'Off'
@@ -79,14 +79,7 @@ export function ReminderSettings() {
             onPress={() => navigation.navigate('UpcomingReminders')}
           />,
         ]}
-        {remindersOn && openExactAlarmSettings && (
-          <ListRow
-            icon="stopwatch-outline"
-            title="Ring on time"
-            subtitle="Allow alarms, or Android may delay reminders"
-            onPress={() => void openExactAlarmSettings().catch(reportError)}
-          />
-        )}
+        {remindersOn && openExactAlarmSettings && <ExactAlarmRow openSettings={openExactAlarmSettings} />}
       </RowGroup>
       {isLeadTimeOpen && <LeadTimeSheet onClose={() => setIsLeadTimeOpen(false)} />}
     </>

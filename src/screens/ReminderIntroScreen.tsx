@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query'
 
 import type { StackScreenProps } from '../navigation/routeParams'
+import { ExactAlarmRow } from '../reminders/ExactAlarmRow'
 import { useReminderManager } from '../reminders/ReminderManagerContext'
 import { ReminderSample } from '../reminders/ReminderSample'
 import { formatLeadTime } from '../reminders/reminderText'
+import { useServices } from '../services/ServicesContext'
 import { useStudentData } from '../sync/UserSessionContext'
 import { Button } from '../ui/Button'
 import { ListRow } from '../ui/ListRow'
@@ -13,6 +15,7 @@ import { Screen } from '../ui/Screen'
 /** Explains reminders before the system prompt, which iOS shows only once. */
 export function ReminderIntroScreen({ navigation }: StackScreenProps<'ReminderIntro'>) {
   const { requestPermission } = useReminderManager()
+  const { openExactAlarmSettings } = useServices().pushGateway
   const leadMinutes = useStudentData(({ account }) => account.settings.defaultLeadMin)
   const request = useMutation({ mutationFn: requestPermission })
 
@@ -38,6 +41,7 @@ export function ReminderIntroScreen({ navigation }: StackScreenProps<'ReminderIn
         />
         <ListRow icon="sunny-outline" title="Silent on holidays" subtitle="And for classes that are cancelled" />
         <ListRow icon="cloud-offline-outline" title="Works without internet" subtitle="They are set a week ahead" />
+        {openExactAlarmSettings && <ExactAlarmRow openSettings={openExactAlarmSettings} />}
       </RowGroup>
     </Screen>
   )
