@@ -19,6 +19,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
       onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options
@@ -67,6 +68,15 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
+  },
+  // Hides the content that would show as cut-off text between the bar and the bottom edge.
+  backdrop: {
+    position: 'absolute',
+    top: sizes.tabBar / 2,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
   },
   bar: {
     width: '100%',

@@ -48,7 +48,11 @@ export function ScheduleDateStrip({ selectedDate, onSelect, marker }: Props) {
       selectedKey={selectedDate}
       onSelect={onSelect}
       onWeekChange={changeWeek}
-      weekLabel={formatDateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1))}
+      weekLabel={
+        weekStart === getWeekStart(today)
+          ? 'This week'
+          : formatDateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1))
+      }
     />
   )
 }
