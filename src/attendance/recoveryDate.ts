@@ -1,11 +1,10 @@
-import { findRecord } from '../sync/recordIndex'
+import { listRemainingOccurrences } from '../planner/forecast'
 import type { StudentData } from '../sync/snapshot'
 import { addDays, type LocalDate, type LocalDateTime } from '../time/calendar'
-import { getDaySchedule, hasEnded } from '../timetable/occurrences'
-import { selectSchedule } from '../timetable/schedule'
 import { selectSubjectAttendance } from './subjectAttendance'
 
-const MAX_LOOK_AHEAD_DAYS = 365
+/** Most subjects recover within weeks, which spares deriving a year of classes. */
+const LOOK_AHEAD_DAY_COUNTS = [42, 365]
 
 /**
  * Returns the date on which attending every coming class brings `subjectId` back to the goal. Returns null when the
@@ -14,18 +13,13 @@ const MAX_LOOK_AHEAD_DAYS = 365
 export function findRecoveryDate(data: StudentData, subjectId: string, now: LocalDateTime): LocalDate | null {
   const attendance = selectSubjectAttendance(data, subjectId)
   if (attendance?.hint.kind !== 'mustAttend') return null
-  const schedule = selectSchedule(data)
-  const lastDate = addDays(now.date, MAX_LOOK_AHEAD_DAYS)
 
-  let requiredClassCount = attendance.hint.classCount
-  for (let date = now.date; date <= lastDate; date = addDays(date, 1)) {
-    requiredClassCount -= getDaySchedule(schedule, date).occurrences.filter(
-      (occurrence) =>
-        occurrence.subject.id === attendance.subject.id &&
-        !hasEnded(occurrence, now) &&
-        !findRecord(data.records, occurrence)?.status,
-    ).length
-    if (requiredClassCount <= 0) return date
+  for (const dayCount of LOOK_AHEAD_DAY_COUNTS) {
+    const occurrences = listRemainingOccurrences(data, now, addDays(now.date, dayCount)).filter(
+      ({ subject }) => subject.id === attendance.subject.id,
+    )
+    const lastRequired = occurrences[attendance.hint.classCount - 1]
+    if (lastRequired) return lastRequired.date
   }
   return null
 }

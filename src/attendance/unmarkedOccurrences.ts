@@ -1,6 +1,7 @@
-import { createSelector } from 'reselect'
+import { createSelector, weakMapMemoize } from 'reselect'
 
-import { findRecord } from '../sync/recordIndex'
+import type { AttendanceRecord } from '../api/generated/types.gen'
+import { getRecordKey, toMonth } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
 import type { LocalDate, LocalDateTime } from '../time/calendar'
 import { hasEnded, listOccurrences, type Occurrence } from '../timetable/occurrences'
@@ -22,9 +23,36 @@ export const selectEndedOccurrences = createSelector(
     ),
 )
 
+/** Keeps the order of `occurrences`, among the groups and within each. */
+export function groupOccurrences(
+  occurrences: readonly Occurrence[],
+  getKey: (occurrence: Occurrence) => string,
+): [key: string, occurrences: Occurrence[]][] {
+  const groupByKey = new Map<string, Occurrence[]>()
+  for (const occurrence of occurrences) {
+    const key = getKey(occurrence)
+    const group = groupByKey.get(key) ?? []
+    group.push(occurrence)
+    groupByKey.set(key, group)
+  }
+  return [...groupByKey]
+}
+
+const selectEndedOccurrencesByMonth = createSelector([selectEndedOccurrences], (occurrences) =>
+  groupOccurrences(occurrences, ({ date }) => toMonth(date)),
+)
+
+/** Memoised per month, so that a tap searches one month again however long the history is. */
+const listUnmarkedInMonth = weakMapMemoize(
+  (occurrences: Occurrence[], monthRecords: ReadonlyMap<string, AttendanceRecord> | undefined) =>
+    occurrences.filter((occurrence) => !monthRecords?.get(getRecordKey(occurrence))?.status),
+)
+
+/** Selects the ended classes that have no record. */
 export const selectUnmarkedOccurrences = createSelector(
-  [selectEndedOccurrences, (data: StudentData) => data.records],
-  (occurrences, records): Occurrence[] => occurrences.filter((occurrence) => !findRecord(records, occurrence)?.status),
+  [selectEndedOccurrencesByMonth, (data: StudentData) => data.records],
+  (months, records): Occurrence[] =>
+    months.flatMap(([month, occurrences]) => listUnmarkedInMonth(occurrences, records.get(month))),
 )
 
 export const selectUnmarkedDates = createSelector(
@@ -37,12 +65,3 @@ export const selectUnmarkedCountBySubjectId = createSelector(
   (occurrences): ReadonlyMap<string, number> =>
     occurrences.reduce((counts, { subject }) => counts.set(subject.id, (counts.get(subject.id) ?? 0) + 1), new Map()),
 )
-
-/** Groups `occurrences`, which are in order, by date, the latest date first. */
-export function groupByDate(occurrences: readonly Occurrence[]): [LocalDate, Occurrence[]][] {
-  const occurrencesByDate = new Map<LocalDate, Occurrence[]>()
-  for (const occurrence of occurrences) {
-    occurrencesByDate.set(occurrence.date, [...(occurrencesByDate.get(occurrence.date) ?? []), occurrence])
-  }
-  return [...occurrencesByDate].reverse()
-}

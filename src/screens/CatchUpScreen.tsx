@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { MarkAllChip } from '../attendance/MarkAllChip'
 import { MarkAllSheet } from '../attendance/MarkAllSheet'
 import { OccurrenceRow } from '../attendance/OccurrenceRow'
-import { groupByDate } from '../attendance/unmarkedOccurrences'
+import { groupOccurrences } from '../attendance/unmarkedOccurrences'
 import { useCatchUpList } from '../attendance/useCatchUpList'
 import { formatClassCount } from '../common/text'
 import type { StackScreenProps } from '../navigation/routeParams'
@@ -19,7 +19,8 @@ export function CatchUpScreen({ navigation, route }: StackScreenProps<'CatchUp'>
   const unmarkedOccurrences = occurrences.filter(isUnmarked)
   const unmarkedCount = unmarkedOccurrences.length
 
-  const sections = groupByDate(unmarkedCount > 0 ? occurrences : []).map(([date, data]) => ({
+  const days = unmarkedCount > 0 ? groupOccurrences(occurrences, ({ date }) => date).reverse() : []
+  const sections = days.map(([date, data]) => ({
     key: date,
     title: formatDate(date, 'long'),
     trailing: data.length > 1 && (

@@ -11,7 +11,7 @@ export type RecordIndex = ReadonlyMap<string, ReadonlyMap<string, AttendanceReco
 
 export const EMPTY_RECORD_INDEX: RecordIndex = new Map()
 
-const toMonth = (date: LocalDate): string => date.slice(0, 7)
+export const toMonth = (date: LocalDate): string => date.slice(0, 7)
 
 /** Identifies one class on one date. */
 export function getRecordKey({ slotId, date }: RecordKey): string {

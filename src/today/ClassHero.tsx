@@ -67,7 +67,7 @@ export function ClassHero({ occurrence, label, isOngoing, countdown, countdownDe
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { gap: spacing.sm + spacing.xxs },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   subject: { gap: spacing.xxs },
-  countdown: { alignItems: 'baseline', marginBottom: -spacing.xs },
+  countdown: { alignItems: 'baseline' },
 })

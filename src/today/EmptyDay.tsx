@@ -31,7 +31,7 @@ export function EmptyDay({ day }: { day: DaySchedule }) {
       return {
         icon: 'hourglass-outline',
         message: "Your section's timetable appears here as soon as a maintainer publishes it.",
-        secondaryAction: { label: 'Open Settings', onPress: () => navigation.navigate('Tabs', { screen: 'Settings' }) },
+        secondaryAction: { label: 'Change section', onPress: () => navigation.navigate('ChangeSection') },
       }
     }
     if (day.isOutsideTerm) {

@@ -1,0 +1,136 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { addDays } from '../time/calendar'
+import {
+  buildHoliday,
+  buildRecord,
+  buildSlot,
+  buildStudentData,
+  buildSubjectPreference,
+  buildTimetable,
+  buildWeeklyRecords,
+  MONDAY,
+} from '../testing/factories'
+import { advanceTime, pressByRole, renderApp } from '../testing/renderApp'
+
+const slot = buildSlot()
+/** Present on 28 December and absent on 4 January. */
+const records = buildWeeklyRecords(slot, ['present', 'absent'])
+
+async function renderHistory({ timetable, ...options } = {}) {
+  await renderApp({
+    data: buildStudentData({ timetable: buildTimetable({ slots: [slot], ...timetable }), records, ...options }),
+  })
+  await pressByRole('tab', 'Attendance')
+  await pressByRole('button', /^Operating Systems · /)
+}
+
+test('below the goal, it names the recovery date', async () => {
+  await renderHistory()
+
+  expect(screen.getByText('1 of 2 attended. Go to the next 2 and you are back at 75% on Mon 18 Jan.')).toBeOnTheScreen()
+})
+
+test('it says when too few classes are left to recover', async () => {
+  await renderHistory({ timetable: { termEnd: '2027-01-15' } })
+
+  expect(screen.getByText(/too few classes left/)).toBeOnTheScreen()
+})
+
+test('the strip reads out the run of classes', async () => {
+  await renderHistory()
+
+  expect(screen.getByLabelText('Last 2 classes, oldest first: present, absent')).toBeOnTheScreen()
+})
+
+test('changing a status updates the figures', async () => {
+  await renderHistory()
+
+  await pressByRole('button', /^Mon 4 Jan/)
+  await pressByRole('radio', 'Present')
+
+  expect(screen.getByText(/^2 of 2 attended/)).toBeOnTheScreen()
+})
+
+test('Undo restores a deleted record of a deleted slot', async () => {
+  await renderHistory({ timetable: { slots: [{ ...slot, validUntil: '2027-01-05' }] } })
+  await pressByRole('button', /^Mon 4 Jan/)
+  await pressByRole('button', 'Delete record')
+  expect(screen.queryByText('Mon 4 Jan')).toBeNull()
+
+  await pressByRole('button', 'Undo')
+
+  expect(screen.getByRole('button', { name: /^Mon 4 Jan/ })).toHaveTextContent(/10:00–11:00.*Absent/)
+})
+
+test('a record on a holiday is shown as not counted', async () => {
+  await renderHistory({ timetable: { holidays: [buildHoliday({ startDate: '2027-01-04' })] } })
+
+  expect(screen.getByText('Founders Day · Absent, not counted')).toBeOnTheScreen()
+})
+
+test('a subject with no records points to Today', async () => {
+  await renderHistory({ records: [] })
+
+  await pressByRole('button', 'Go to Today')
+
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected()
+})
+
+test('of 1,000 records only the first rows are mounted', async () => {
+  const dates = Array.from({ length: 1000 }, (_, index) => addDays(MONDAY, -1 - index))
+  await renderHistory({ records: dates.map((date) => buildRecord(slot, { date })) })
+
+  expect(screen.getAllByText('10:00–11:00').length).toBeLessThan(100)
+})
+
+describe('Match college record', () => {
+  const baseline = { attendedCount: 8, heldCount: 12, baselineDate: MONDAY }
+
+  async function enterTotals(attendedCount, heldCount) {
+    await pressByRole('button', /Match college record/)
+    fireEvent.changeText(screen.getByLabelText('Classes attended'), attendedCount)
+    fireEvent.changeText(screen.getByLabelText('Classes held'), heldCount)
+    await advanceTime(0)
+  }
+
+  test('8 of 12 gives 66.7% and must attend 4, and earlier records are not counted', async () => {
+    await renderHistory()
+    await enterTotals('8', '12')
+
+    await pressByRole('button', 'Save totals')
+
+    expect(screen.getByText('66.7%')).toBeOnTheScreen()
+    expect(screen.getByText('Must attend 4')).toBeOnTheScreen()
+    expect(screen.getAllByText('In college record')).toHaveLength(2)
+  })
+
+  test('more attended than held is refused beside the field', async () => {
+    await renderHistory()
+    await enterTotals('13', '12')
+
+    await pressByRole('button', 'Save totals')
+
+    expect(screen.getByText("This can't be more than the classes held.")).toBeOnTheScreen()
+  })
+
+  test('leaving with typed totals asks first', async () => {
+    await renderHistory()
+    await enterTotals('8', '12')
+
+    await pressByRole('button', 'Back')
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
+  })
+
+  test('Undo restores removed totals', async () => {
+    await renderHistory({ subjectPreferences: [buildSubjectPreference({ baseline })] })
+    await pressByRole('button', /Match college record/)
+    await pressByRole('button', 'Remove these totals')
+    expect(screen.getByText('50.0%')).toBeOnTheScreen()
+
+    await pressByRole('button', 'Undo')
+
+    expect(screen.getByText('8 of 12 attended before Mon 11 Jan')).toBeOnTheScreen()
+  })
+})

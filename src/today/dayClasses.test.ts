@@ -1,0 +1,38 @@
+import {
+  buildRecord,
+  buildSlot,
+  buildStudentData,
+  buildSubject,
+  buildTimetable,
+  DEFAULT_SUBJECT,
+  MONDAY,
+} from '../testing/factories'
+import { selectDayClasses } from './dayClasses'
+
+const now = { date: MONDAY, time: '10:20' }
+
+test('only classes that have started and have no record can be marked at once', () => {
+  const slots = [
+    buildSlot({ start: '08:00', end: '09:00' }),
+    buildSlot({ start: '09:00', end: '10:00' }),
+    buildSlot({ start: '10:00', end: '11:00' }),
+    buildSlot({ start: '11:00', end: '12:00' }),
+  ]
+  const data = buildStudentData({ timetable: buildTimetable({ slots }), records: [buildRecord(slots[0])] })
+
+  expect(selectDayClasses(data, MONDAY, now).unmarkedOccurrences.map(({ start }) => start)).toEqual(['09:00', '10:00'])
+})
+
+test("a past class keeps its record's subject and time after its slot is edited", () => {
+  const physics = buildSubject({ name: 'Physics' })
+  const slot = buildSlot()
+  const editedSlot = { ...slot, subjectId: physics.id, start: '14:00', end: '15:00' }
+  const data = buildStudentData({
+    timetable: buildTimetable({ subjects: [DEFAULT_SUBJECT, physics], slots: [editedSlot] }),
+    records: [buildRecord(slot, { date: '2027-01-04' })],
+  })
+
+  expect(selectDayClasses(data, '2027-01-04', now).occurrences).toMatchObject([
+    { subject: { name: 'Operating Systems' }, start: '10:00' },
+  ])
+})
