@@ -1,18 +1,16 @@
-"""Rewrites cell text that only makes sense beside the page's other cells, and drops cells that hold no class."""
+"""Rewrites cell text that only makes sense beside the page's other cells."""
 
 import re
-from collections import Counter, defaultdict
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import replace
 from statistics import mode
 
 from rapidfuzz import fuzz
 
+from recognition.content.breaks import drop_breaks
 from recognition.layout.cells import Cell
 from recognition.syntax.patterns import CODE
-from recognition.syntax.times import TimeRange
-from recognition.syntax.weekdays import parse_weekday_label
-from recognition.syntax.words import is_break, normalize_key
 
 # University ERPs print "slot-course-type-room" in a taken slot, and the slot's name alone in a free one.
 # Some put the slot's name third.
@@ -21,17 +19,18 @@ _SLOT_NOTATION_PATTERN = re.compile(
     r"(?P<room>[A-Z]*\d?-?[A-Z]*\d+[A-Z]?)"
 )
 _LEADING_NUMBER_PATTERN = re.compile(r"^\d{1,2}[.)]?\s*(?=[A-Za-z&]{3}[^\d]*$)")
+_LINE_LABEL_PATTERN = re.compile(r"^([A-F]|[A-Z][1-9]) ?[:-] ?(?=[A-Za-z]{2})", re.MULTILINE)
 MIN_BOILERPLATE_SIMILARITY = 80
 _LAB_SLOT_TYPES = ("LO", "ELA")
 _MIN_CODE_COUNT = 2
 
 
 def clean_cells(cells: Sequence[Cell]) -> list[Cell]:
-    cells = _drop_breaks(_rewrite_slot_notation(cells))
+    cells = drop_breaks(_rewrite_slot_notation(cells))
     texts = _remove_leading_numbers(_remove_class_name(_remove_common_first_line([cell.text for cell in cells])))
     codes = {code for text in texts for code in re.findall(CODE, text)}
     return [
-        replace(cell, text=_correct_group_digits(_join_wrapped_codes(text, codes)))
+        replace(cell, text=_mark_groups(_correct_group_digits(_join_wrapped_codes(text, codes))))
         for cell, text in zip(cells, texts, strict=True)
     ]
 
@@ -46,32 +45,6 @@ def _rewrite_slot_notation(cells: Sequence[Cell]) -> Sequence[Cell]:
         replace(cell, text=f"{match['code']}{' Lab' * (match['type'] in _LAB_SLOT_TYPES)}\nRoom: {match['room']}")
         for cell, match in matches
     ]
-
-
-def _drop_breaks(cells: Sequence[Cell]) -> list[Cell]:
-    """Drop short periods, repeated day headings, and the pieces of a word such as LUNCH spelt across the days."""
-    fragments_by_time: dict[TimeRange | int | None, list[Cell]] = defaultdict(list)
-    for cell in sorted(cells, key=lambda cell: cell.box.x.center + cell.box.y.center):
-        if len(normalize_key(cell.text)) <= 3 or all(len(word) == 1 for word in cell.text.split()):
-            fragments_by_time[cell.time or cell.period].append(cell)
-    break_cells = {
-        cell
-        for fragments in fragments_by_time.values()
-        if is_break("".join(cell.text for cell in fragments)) or sum(map(_is_single_letters, fragments)) >= 2
-        for cell in fragments
-        if _is_single_letters(cell) or re.sub(r"\s", "", cell.text).upper() in "LUNCHBREAK RECESS INTERVAL"
-    }
-    return [
-        cell
-        for cell in cells
-        if cell not in break_cells
-        and (cell.time is None or cell.time.is_plausible)
-        and parse_weekday_label(cell.text if len(cell.text) > 2 else "") != cell.weekday
-    ]
-
-
-def _is_single_letters(cell: Cell) -> bool:
-    return all(len(word) == 1 for word in cell.text.split())
 
 
 def _join_wrapped_codes(text: str, codes: set[str]) -> str:
@@ -135,3 +108,10 @@ def _correct_group_digits(text: str) -> str:
         # OCR often drops the space after a group.
         text = re.sub(rf"\b({letter}\d)(?=[A-Z]{{3}})", r"\1 ", text)
     return text
+
+
+def _mark_groups(text: str) -> str:
+    """Spell out the groups in lines such as "A: OS" and "B: DBMS", which only their sequence identifies."""
+    labels = _LINE_LABEL_PATTERN.findall(text)
+    is_sequence = len(set(labels)) == len(labels) >= 2 and len({label[:-1] for label in labels}) == 1
+    return _LINE_LABEL_PATTERN.sub(r"Group \1 ", text) if is_sequence else text

@@ -9,7 +9,7 @@ from recognition.content.legend import Legend
 from recognition.syntax.words import normalize_key
 
 # A lecture is the ordinary kind of class, so the word adds nothing to a subject's name.
-_LECTURE_PATTERN = re.compile(r"(?i)lec|lect|lecture|\((?:l|th|theory)\)")
+_LECTURE_PATTERN = re.compile(r"(?i)lec|lect|lecture|theory|class|\((?:l|th|theory)\)")
 
 
 def resolve_legend(entries: Sequence[Entry], legend: Legend) -> list[Entry]:

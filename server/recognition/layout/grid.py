@@ -14,6 +14,7 @@ from recognition.layout.placement import place_block
 from recognition.layout.time_axis import TimeAxis, parse_time_axis
 from recognition.page import Page, TextLine, merge_rows
 
+MIN_CHARACTER_CONFIDENCE = 0.95
 LARGE_PRINT_RATIO = 1.6
 _ROW_GROUP_PATTERN = re.compile(r"(?:(?:group|gr|batch|sec(?:tion)?)[ .-]*)?([A-H]\d?|G ?-?\d)", re.IGNORECASE)
 
@@ -32,10 +33,16 @@ def detect_grid_layout(page: Page, days: DayAxis) -> Layout:
         time_span = Span(time_span.start - times.periods[0].span.length * (time_axis.value == "y"), time_span.end)
     body_lines = [line for line in day_lines if time_span.contains(line.box.get_span(time_axis).center)]
     stub_lines = [line for line in day_lines if line.box.get_span(time_axis).center < time_span.start]
-    blocks = find_blocks(page, [line for line in body_lines if not line.is_vertical], days, times)
+    blocks = find_blocks(page, [line for line in body_lines if not _is_stray_mark(line)], days, times)
     cells = [cell for block in blocks if (cell := _create_cell(block, days, times, stub_lines, page.text_height))]
     outside_lines = tuple(line for line in page.lines if line not in body_lines)
     return Layout(tuple(_merge_subcells(cells)), outside_lines)
+
+
+def _is_stray_mark(line: TextLine) -> bool:
+    """Return whether `line` is a break's vertical label, or an arrowhead or speck read as one character."""
+    is_speck = len(line.text) == 1 and (line.confidence < MIN_CHARACTER_CONFIDENCE or line.text in ".-:*<>")
+    return line.is_vertical or is_speck
 
 
 def _create_cell(

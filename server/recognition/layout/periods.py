@@ -7,7 +7,7 @@ from statistics import median_high
 
 from recognition.geometry import Span
 from recognition.page import TextLine
-from recognition.syntax.times import TimeRange, find_times, resolve_times
+from recognition.syntax.times import TimeRange, find_times, resolve_ranges
 
 MAX_PERIOD_MINUTES = 240
 MAX_OVERLAP_MINUTES = 15
@@ -26,15 +26,12 @@ class Period:
 
 def read_period_times(headings: Sequence[TextLine], spans: Sequence[Span]) -> list[Period]:
     """Return a period for each heading. One that holds a single time gets an empty range, for `repair_periods`."""
-    written_times = [find_times(heading.text) for heading in headings]
-    minutes = resolve_times([time for times in written_times for time in (times * 2)[:2]])
+    written_times = [find_times(heading.text) * 2 for heading in headings]
+    main_ranges = resolve_ranges([times[:2] for times in written_times])
+    alternate_ranges = resolve_ranges([times[-2:] for times in written_times])
     return [
-        Period(
-            span,
-            TimeRange(start, end),
-            alternate_time=TimeRange(*resolve_times(times[2:])) if len(times) == 4 else None,
-        )
-        for span, times, start, end in zip(spans, written_times, minutes[::2], minutes[1::2], strict=True)
+        Period(span, time, alternate_time=alternate)
+        for span, time, alternate in zip(spans, main_ranges, alternate_ranges, strict=True)
     ]
 
 

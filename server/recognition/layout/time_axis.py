@@ -14,7 +14,7 @@ from recognition.layout.day_axis import DayAxis
 from recognition.layout.periods import Period, read_period_times, repair_periods
 from recognition.layout.time_headings import find_numbered_headings, find_time_headings
 from recognition.page import Page, TextLine, merge_rows
-from recognition.syntax.times import TimeRange, find_times, parse_period_number, resolve_times
+from recognition.syntax.times import TimeRange, find_times, parse_period_number, resolve_ranges, resolve_times
 
 MIN_FIRST_HOUR = 6
 _PERIOD_KEY_PATTERN = re.compile(r"(.{1,14}?)[ :=(-]+(?=\d{1,2}[:.]\d\d|\d{1,2} ?[ap]m)", re.IGNORECASE)
@@ -74,7 +74,7 @@ def _create_scale(page: Page, days: DayAxis, headings: Sequence[TextLine]) -> Ti
     """Create an axis from headings that give only a start time."""
     times = resolve_times([find_times(heading.text)[0] for heading in headings])
     positions = _find_tick_positions(page, days, headings)
-    ticks = _select_ascending_ticks(list(zip(positions, times, strict=True)))
+    ticks = _smooth_ticks(_select_ascending_ticks(list(zip(positions, times, strict=True))), page.text_height)
     if len(ticks) < 2:
         return None
     periods = [Period(Span(start, end), TimeRange(first, last)) for (start, first), (end, last) in pairwise(ticks)]
@@ -125,6 +125,20 @@ def _select_ascending_ticks(ticks: list[tuple[float, int]]) -> list[tuple[float,
     return max(chains, key=len, default=[])
 
 
+def _smooth_ticks(ticks: list[tuple[float, int]], text_height: float) -> list[tuple[float, int]]:
+    """Move the ticks of an even scale onto their regression line. Those of an uneven scale stay."""
+    if len(ticks) < 4:
+        return ticks
+    positions, times = np.array(ticks).T
+    fitted_positions = np.polyval(np.polyfit(times, positions, 1), times)
+    is_even = np.abs(fitted_positions - positions).max() < 0.3 * text_height
+    return (
+        [(float(position), time) for position, (_, time) in zip(fitted_positions, ticks, strict=True)]
+        if is_even
+        else ticks
+    )
+
+
 def _create_numbered_axis(page: Page, days: DayAxis, headings: Sequence[TextLine]) -> TimeAxis:
     spans = calculate_bands(page, headings, days.axis.perpendicular, days.span)
     key_times = _read_period_key(page, days)
@@ -145,5 +159,4 @@ def _read_period_key(page: Page, days: DayAxis) -> dict[int, TimeRange]:
         and len(times := find_times(row.text[match.end() :])) >= 2
     }
     numbers = sorted(entries)
-    minutes = resolve_times([time for number in numbers for time in entries[number]])
-    return dict(zip(numbers, map(TimeRange, minutes[::2], minutes[1::2]), strict=True))
+    return dict(zip(numbers, resolve_ranges([entries[number] for number in numbers]), strict=True))

@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 from enum import Enum
+from itertools import pairwise
 
 from recognition.syntax.patterns import BRACKET_PATTERN, FIELD_PATTERN, NOISE_PATTERN, SEPARATOR_PATTERN
 from recognition.syntax.words import has_academic_word
@@ -36,6 +37,10 @@ class Field:
     text: str
     is_bracketed: bool = False
 
+    @property
+    def can_name_subject(self) -> bool:
+        return self.kind in (Kind.TEXT, Kind.CODE) and not self.is_bracketed
+
 
 @dataclass(frozen=True)
 class Chunk:
@@ -47,10 +52,7 @@ class Chunk:
 
     @property
     def head(self) -> Field | None:
-        """The first field that can name a subject."""
-        return next(
-            (field for field in self.fields if field.kind in (Kind.TEXT, Kind.CODE) and not field.is_bracketed), None
-        )
+        return next((field for field in self.fields if field.can_name_subject), None)
 
     def has(self, kind: Kind) -> bool:
         return any(field.kind is kind for field in self.fields)
@@ -58,15 +60,20 @@ class Chunk:
 
 def split_chunks(text: str) -> list[Chunk]:
     parts = SEPARATOR_PATTERN.split(NOISE_PATTERN.sub(" ", text).strip())
-    chunks = [
-        Chunk(
-            " ".join(part.split()).strip(" -,"),
-            tuple(_parse_fields(part.replace("\n", " "))),
-            _classify_separator(separator),
-        )
+    return [
+        Chunk(" ".join(part.split()).strip(" -,"), tuple(fields), _classify_separator(separator))
         for separator, part in zip(["\n\n", *parts[1::2]], parts[::2], strict=True)
+        for fields in _split_at_groups(_parse_fields(part.replace("\n", " ")))
+        if fields
     ]
-    return [chunk for chunk in chunks if chunk.fields]
+
+
+def _split_at_groups(fields: list[Field]) -> list[list[Field]]:
+    """Split "OS (B1) DBMS (B2)" or "B1-OS B2-DBMS", where only the groups show that there are two classes."""
+    group_indexes = [index for index, field in enumerate(fields) if field.kind is Kind.GROUP]
+    cuts = group_indexes[1:] if group_indexes[:1] == [0] else [index + 1 for index in group_indexes[:-1]]
+    parts = [fields[start:end] for start, end in pairwise([0, *cuts, len(fields)])]
+    return parts if all(any(field.can_name_subject for field in part) for part in parts) else [fields]
 
 
 def _classify_separator(text: str) -> Separator:

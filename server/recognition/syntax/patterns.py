@@ -6,6 +6,7 @@ from recognition.syntax.weekdays import DATE_PATTERN
 
 TITLE = r"(?:(?:Dr|Prof|Mrs?|Ms|Miss|Er|Engr|Shri|Smt|Sri|Sir)(?:\.|\b)|(?:DR|PROF|MRS?|MS|ER)\.|(?:DR|PROF|MRS?) )"
 CODE = (
+    r"(?!(?:LEC|LAB|TUT|DIS|REC|SEC|ROOM)[ -]?\d)"
     r"(?:[A-Z]{2,9}(?:[ -]| - )?\d{3,5}[A-Z]{0,2}"  # CS 201, MAT-121
     r"|(?=(?:\d*[A-Z]){2})(?=(?:[A-Z]*\d){2})[A-Z\d]{5,}"  # 19CSE111, EC19P52
     r"|[A-Z]?\d{5,}[A-Z]?"  # 22616
@@ -25,11 +26,11 @@ _FIELD_ALTERNATIVES = (
     r"(?P<room_hall>(?:L[HT][A-Z]?|CR|NB|(?i:hall))[ -]?[A-Z]?\d[\w.-]*)",
     r"(?i:batch|group|grp|gr)[ .:-]*(?P<group_labelled>[A-Z]?-?\d{1,2}|[A-Z]|I{1,3}|IV)",
     r"(?P<group_suffixed>[A-Z]\d?)[ -](?i:batch|group)",
-    r"(?P<room_block>[A-Z]{1,3}\d ?-[A-Z]?\d{2,4}[A-Z]?|[A-Z]+_[A-Z]+-\d+|[A-Z]?\d{1,2}[.-]\d{2,3}[A-Z]?(?<!\.00))",
+    r"(?P<room_block>[A-Z]{1,3}\d ?-[A-Z]?\d{2,4}[A-Z]?|[A-Z]+_[A-Z]+-\d+|\d{1,2}[.-]\d{2,3}[A-Z]?(?<!\.00))",
     rf"(?P<group_bare>{_GROUP}(?: ?[,&+] ?{_FURTHER_GROUP})*|[BG]-[1-9])",
-    r"(?P<room_lab>(?i:lab)[ -]?[A-Z]{0,2}-?\d{2,4}[A-Z]?)",
+    r"(?P<room_lab>(?i:lab)[ -]?(?!0\d\d)[A-Z]{0,2}-?\d{2,4}[A-Z]?)",
     # The suffix is a section, a term or the credits.
-    rf"(?P<code>{CODE})(?:(?: ?- ?|\.)(?:\d{{1,3}}[A-Z]{{0,2}}|[A-Z]\d{{0,2}}(?<![A-H][1-9]))| [FSY]$| \d\.\d\d)?",
+    rf"(?P<code>{CODE})(?:(?: ?- ?|\.)(?:\d{{1,3}}[A-Z]{{0,2}}|[A-Z]\d{{0,2}}(?<![A-H][1-9]))| [FSY]$| \d\.\d\d| 0\d\d?)?",
     r"(?P<room_bare>[A-Z] ?-? ?\d{3,4}[A-Z]?|[A-Z]-?\d\d|\d{3,4}[A-Z]?|[A-Z]{2,3}-?\d\d)",
     r"(?P<qualifier>(?i:lab(?:oratory|s)?|practicals?|prac|tutorials?|tut|lecture|lect?|recitation|discussion)|DIS|REC)"
     r"(?: ?0\d{1,3}| \d{4})?",
@@ -38,7 +39,7 @@ FIELD_PATTERN = re.compile(rf"(?<![A-Za-z\d])(?:{'|'.join(_FIELD_ALTERNATIVES)})
 
 # Line breaks, slashes, pluses and commas, except inside brackets.
 SEPARATOR_PATTERN = re.compile(
-    rf"(\s*\n\s*\n\s*|\s*(?:[/|;]+|(?<!\+)\+(?=\s*\w))\s*|\s*\n\s*|,(?! ?{_FURTHER_GROUP})\s*)(?![^()\[\]]*[)\]])"
+    rf"(\s*\n\s*\n\s*|\s*(?:[|;]|(?!(?<=UI)/UX|(?<=TCP)/IP|(?<=AI)/ML|(?<=CAD)/CAM|(?<=\bI)/O\b)/+|(?<!\+)\+(?=\s*\w))\s*|\s*\n\s*|,(?! ?{_FURTHER_GROUP})\s*)(?![^()\[\]]*[)\]])"
 )
 BRACKET_PATTERN = re.compile(r"[(\[{]+([^()\[\]{}]*)(?:[)\]}]+|$)")
 

@@ -99,6 +99,12 @@ def resolve_times(times: Sequence[WrittenTime]) -> list[int]:
     return min((resolve_at(index) for index in range(len(times), -1, -1)), key=calculate_cost)
 
 
+def resolve_ranges(pairs: Sequence[Sequence[WrittenTime]]) -> list[TimeRange]:
+    """Return ascending `pairs` of start and end on the 24-hour clock."""
+    minutes = resolve_times([time for pair in pairs for time in pair])
+    return [TimeRange(start, end) for start, end in zip(minutes[::2], minutes[1::2], strict=True)]
+
+
 def parse_period_number(text: str) -> int | None:
     """Return the number in a heading such as "3", "III", "3rd", "Third" or "Period 3"."""
     label = text.lower().strip(" .:()-")

@@ -16,6 +16,8 @@ from recognition.vision.rules import Rules
 
 MIN_CONFIDENCE = 0.5
 MIN_MISSED_TEXT_CONFIDENCE = 0.8
+# In a doubtful reading, an accent is a speck or the tail of the line above.
+MIN_ACCENT_CONFIDENCE = 0.97
 MAX_MISSED_BOX_COUNT = 60
 _DASH_PATTERN = re.compile("[\u2010-\u2015\u2212\u4e00~]")
 # The model also knows Chinese and pictographs, which it returns for icons, arrows and stamps.
@@ -48,6 +50,8 @@ def _read_boxes(
     lines: dict[Box, TextLine] = {}
     for (box, _), reading in sorted(zip(candidates, readings, strict=True), key=lambda pair: pair[1].confidence):
         text = clean_text(reading.text)
+        if reading.confidence < MIN_ACCENT_CONFIDENCE:
+            text = _strip_accents(text)
         if text and reading.confidence >= min_confidence:
             is_vertical = _is_vertical(box, image.text_height)
             lines[box] = TextLine(text, box, rules.find_cell(box), reading.confidence, is_vertical)
@@ -57,6 +61,12 @@ def _read_boxes(
 def clean_text(text: str) -> str:
     text = _DASH_PATTERN.sub("-", unicodedata.normalize("NFKC", text))
     return " ".join(_NON_LATIN_PATTERN.sub(" ", text).split())
+
+
+def _strip_accents(text: str) -> str:
+    return "".join(
+        character for character in unicodedata.normalize("NFD", text) if not unicodedata.combining(character)
+    )
 
 
 def _is_vertical(box: Box, text_height: float) -> bool:
