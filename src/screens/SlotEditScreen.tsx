@@ -7,6 +7,7 @@ import type { StackScreenProps } from '../navigation/routeParams'
 import { getWeekday } from '../time/calendar'
 import { formatWeekday } from '../time/format'
 import { useToday } from '../time/useClock'
+import { ButtonRow } from '../timetable/ButtonRow'
 import { findSubjectByName } from '../timetable/draftEditing'
 import { PublishConfirmSheet } from '../timetable/PublishConfirmSheet'
 import { PublishFeedback } from '../timetable/PublishFeedback'
@@ -35,21 +36,23 @@ export function SlotEditScreen({ navigation, route }: StackScreenProps<'SlotEdit
   const footer = (
     <>
       {!isDeleting && <PublishFeedback publisher={publisher} onRetry={() => void submitForm({ addsAnother })} />}
-      <Button
-        label="Save class"
-        loading={isSubmitting && !addsAnother}
-        disabled={isSubmitting || editor.isLeaving}
-        onPress={() => void submitForm({ addsAnother: false })}
-      />
-      {!slot && (
+      <ButtonRow>
+        {!slot && (
+          <Button
+            variant="text"
+            label="Save and add another"
+            loading={isSubmitting && addsAnother}
+            disabled={isSubmitting || editor.isLeaving}
+            onPress={() => void submitForm({ addsAnother: true })}
+          />
+        )}
         <Button
-          variant="text"
-          label="Save and add another"
-          loading={isSubmitting && addsAnother}
+          label="Save class"
+          loading={isSubmitting && !addsAnother}
           disabled={isSubmitting || editor.isLeaving}
-          onPress={() => void submitForm({ addsAnother: true })}
+          onPress={() => void submitForm({ addsAnother: false })}
         />
-      )}
+      </ButtonRow>
     </>
   )
 
@@ -85,7 +88,7 @@ export function SlotEditScreen({ navigation, route }: StackScreenProps<'SlotEdit
         <PublishConfirmSheet
           publisher={publisher}
           title="Delete this class?"
-          message={`${editor.initialValues.subjectName} leaves ${formatWeekday(slot.weekday)}s from today. Attendance already marked is kept.`}
+          message={`${editor.initialValues.subjectName} is taken off ${formatWeekday(slot.weekday)}s from today. Attendance already marked is kept.`}
           confirmLabel="Delete"
           onConfirm={() => void editor.deleteSlot()}
           onClose={() => setIsDeleting(false)}

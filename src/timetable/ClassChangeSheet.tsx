@@ -5,6 +5,7 @@ import { formatDate } from '../time/format'
 import { Button } from '../ui/Button'
 import { ErrorMessage } from '../ui/ErrorMessage'
 import { TextField } from '../ui/TextField'
+import { toTextFieldProps } from '../ui/toTextFieldProps'
 import { FormSheet } from './FormSheet'
 import type { Occurrence } from './occurrences'
 import { buildSlotOverride, classChangeSchema } from './oneOffChanges'
@@ -68,9 +69,7 @@ export function ClassChangeSheet({ slot, occurrence, onClose }: Props) {
             label="Room"
             placeholder={slot.room ?? 'Optional'}
             autoCorrect={false}
-            value={field.state.value}
-            error={field.state.meta.errors[0]?.message}
-            onChangeText={field.handleChange}
+            {...toTextFieldProps(field)}
           />
         )}
       </form.Field>

@@ -17,7 +17,7 @@ import { CHANGE_CHIPS, formatGroup, getRepeatLabel } from './slotText'
 const CHANGE_MESSAGES = {
   extra: 'An extra class, on this day only',
   modified: 'The time or room is different on this day',
-  cancelled: 'Cancelled on this day',
+  cancelled: 'Called off on this day',
 }
 
 export function ClassDetailsSheet({ occurrence, onClose }: { occurrence: Occurrence; onClose(): void }) {

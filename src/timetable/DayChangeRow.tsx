@@ -1,7 +1,9 @@
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import type { Slot } from '../api/generated/types.gen'
 import { joinDetails } from '../common/text'
+import { sizes, spacing } from '../theme/tokens'
 import { useTimeFormat } from '../time/useClock'
 import { Button } from '../ui/Button'
 import { Chip } from '../ui/Chip'
@@ -46,14 +48,21 @@ export function DayChangeRow({ slot, occurrence }: { slot: Slot; occurrence: Occ
   )
   const closeSheet = (): void => setOpenSheet(null)
 
-  const undoButton = change && (
-    <Button
-      variant="text"
-      label="Undo"
-      aria-label={`Undo the change to ${subject.name}`}
-      loading={undoMutation.isPending}
-      onPress={() => (change === 'extra' ? setOpenSheet('remove') : undoMutation.mutate(null))}
-    />
+  const changeBar = change && (
+    <>
+      <View style={styles.changeBar}>
+        <Chip {...CHANGE_CHIPS[change]} />
+        <Button
+          variant="text"
+          icon="arrow-undo-outline"
+          label="Undo"
+          aria-label={`Undo the change to ${subject.name}`}
+          loading={undoMutation.isPending}
+          onPress={() => (change === 'extra' ? setOpenSheet('remove') : undoMutation.mutate(null))}
+        />
+      </View>
+      {undoMutation.errorMessage ? <ErrorMessage message={undoMutation.errorMessage} /> : null}
+    </>
   )
 
   return (
@@ -64,15 +73,24 @@ export function DayChangeRow({ slot, occurrence }: { slot: Slot; occurrence: Occ
         colour={subject.colour}
         title={subject.name}
         subtitle={joinDetails(room, group && formatGroup(group), usualDetails && `usually ${usualDetails}`)}
-        trailing={change && <Chip {...CHANGE_CHIPS[change]} />}
-        action={undoButton}
-        chevron={!change}
         onPress={change === 'cancelled' ? undefined : () => setOpenSheet('change')}
       >
-        {undoMutation.errorMessage ? <ErrorMessage message={undoMutation.errorMessage} /> : null}
+        {changeBar}
       </TimeRow>
       {openSheet === 'change' && <ClassChangeSheet slot={slot} occurrence={occurrence} onClose={closeSheet} />}
       {openSheet === 'remove' && <RemoveExtraClassSheet occurrence={occurrence} onClose={closeSheet} />}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  changeBar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+    paddingLeft: sizes.timeColumn + spacing.xl,
+  },
+})

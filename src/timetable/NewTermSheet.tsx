@@ -41,6 +41,9 @@ export function NewTermSheet({ onStarted, onClose }: { onStarted(): void; onClos
         acknowledgeTimetable(newTimetable)
         onStarted()
       },
+      onError() {
+        if (selectTimetable(sync.requireData()).id !== timetable.id) onStarted()
+      },
     })
   }
 

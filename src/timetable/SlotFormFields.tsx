@@ -4,6 +4,7 @@ import { zWeekParity } from '../api/generated/zod.gen'
 import { ColourPicker } from '../ui/ColourPicker'
 import { Field } from '../ui/Field'
 import { SegmentedControl } from '../ui/SegmentedControl'
+import { toTextFieldProps } from '../ui/toTextFieldProps'
 import { findSubjectByName, pickFreeColour } from './draftEditing'
 import { OverlapWarning } from './OverlapWarning'
 import { WEEK_PARITY_LABELS } from './slotText'
@@ -54,11 +55,9 @@ export function SlotFormFields({ form, draft, slotId, hasTermStart = false, isOn
             label="Subject"
             placeholder="Such as Physics"
             autoCapitalize="words"
-            value={field.state.value}
-            error={field.state.meta.errors[0]?.message}
+            {...toTextFieldProps(field)}
             hint={subjectHint}
             candidates={draft.subjects.filter(({ mergedIntoId }) => mergedIntoId === null).map(({ name }) => name)}
-            onChangeText={field.handleChange}
             onPick={pickSubject}
           />
         )}
@@ -106,10 +105,8 @@ export function SlotFormFields({ form, draft, slotId, hasTermStart = false, isOn
               hint={hint}
               placeholder="Optional"
               autoCapitalize="words"
-              value={field.state.value}
-              error={field.state.meta.errors[0]?.message}
+              {...toTextFieldProps(field)}
               candidates={field.state.value ? draft.slots.flatMap((slot) => slot[name] ?? []) : []}
-              onChangeText={field.handleChange}
             />
           )}
         </form.Field>

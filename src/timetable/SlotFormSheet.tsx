@@ -4,12 +4,13 @@ import { type ReactNode, useState } from 'react'
 import { useServices } from '../services/ServicesContext'
 import { Banner } from '../ui/Banner'
 import { Button } from '../ui/Button'
+import { ButtonRow } from './ButtonRow'
 import { removeSlot } from './draftEditing'
 import { FormSheet } from './FormSheet'
 import { SlotFormFields } from './SlotFormFields'
-import { applySlotForm, getNewSlotFormValues, getSlotFormValues } from './slotFormValues'
+import { applySlotForm, getNewSlotFormValues, getSlotFormValues, type SlotFormValues } from './slotFormValues'
 import type { DraftSlot, TimetableDraft } from './timetableDraft'
-import { useSlotForm } from './useSlotForm'
+import { type SlotSubmitOptions, useSlotForm } from './useSlotForm'
 
 type Props = {
   draft: TimetableDraft
@@ -29,7 +30,10 @@ export function SlotFormSheet({ draft, slot, weekday = 1, hasTermStart, header, 
   const [defaultValues, setDefaultValues] = useState(() =>
     slot ? getSlotFormValues(draft, slot) : getNewSlotFormValues(draft, weekday),
   )
-  const form = useSlotForm(defaultValues, (values, { addsAnother }) => {
+  const form = useSlotForm(defaultValues, saveSlot)
+  const isDirty = useStore(form.store, (state) => !state.isDefaultValue)
+
+  function saveSlot(values: SlotFormValues, { addsAnother }: SlotSubmitOptions): void {
     const nextDraft = applySlotForm(draft, values, slot?.id ?? null, device.createUuid)
     onChange(nextDraft)
     if (!addsAnother) return onClose()
@@ -37,8 +41,7 @@ export function SlotFormSheet({ draft, slot, weekday = 1, hasTermStart, header, 
     setAddedName(values.subjectName.trim())
     setDefaultValues(nextValues)
     form.reset(nextValues)
-  })
-  const isDirty = useStore(form.store, (state) => state.isDirty)
+  }
 
   function deleteSlot(slotId: string): void {
     onChange(removeSlot(draft, slotId))
@@ -46,12 +49,12 @@ export function SlotFormSheet({ draft, slot, weekday = 1, hasTermStart, header, 
   }
 
   const footer = (
-    <>
-      <Button label={slot ? 'Done' : 'Add class'} onPress={() => void form.handleSubmit()} />
+    <ButtonRow>
       {!slot && (
         <Button variant="text" label="Add and next" onPress={() => void form.handleSubmit({ addsAnother: true })} />
       )}
-    </>
+      <Button label={slot ? 'Done' : 'Add class'} onPress={() => void form.handleSubmit()} />
+    </ButtonRow>
   )
 
   return (

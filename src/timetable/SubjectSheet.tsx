@@ -5,6 +5,7 @@ import type { Subject } from '../api/generated/types.gen'
 import { Button } from '../ui/Button'
 import { ColourPicker } from '../ui/ColourPicker'
 import { TextField } from '../ui/TextField'
+import { toTextFieldProps } from '../ui/toTextFieldProps'
 import { pickChangedFields, updateSubject } from './draftEditing'
 import { FormSheet } from './FormSheet'
 import { MergeSubjectSheet } from './MergeSubjectSheet'
@@ -47,14 +48,7 @@ export function SubjectSheet({ subject, onClose }: { subject: Subject; onClose()
     <FormSheet title="Edit subject" isDirty={isDirty} onClose={onClose} footer={footer}>
       {TEXT_FIELDS.map(({ name, ...fieldProps }) => (
         <form.Field key={name} name={name}>
-          {(field) => (
-            <TextField
-              {...fieldProps}
-              value={field.state.value}
-              error={field.state.meta.errors[0]?.message}
-              onChangeText={field.handleChange}
-            />
-          )}
+          {(field) => <TextField {...fieldProps} {...toTextFieldProps(field)} />}
         </form.Field>
       ))}
       <form.Field name="colour">

@@ -27,6 +27,7 @@ export function SuggestionField({ candidates, onPick, ...fieldProps }: Props) {
           horizontal
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
+          style={styles.strip}
           contentContainerStyle={styles.suggestions}
         >
           {suggestions.map((suggestion) => (
@@ -43,4 +44,8 @@ export function SuggestionField({ candidates, onPick, ...fieldProps }: Props) {
   )
 }
 
-const styles = StyleSheet.create({ suggestions: { gap: spacing.control } })
+const styles = StyleSheet.create({
+  // The strip runs to the screen's edges, where a cut-off chip shows that it scrolls.
+  strip: { marginHorizontal: -spacing.screen },
+  suggestions: { gap: spacing.control, paddingHorizontal: spacing.screen },
+})

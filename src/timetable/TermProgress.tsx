@@ -32,7 +32,7 @@ export function TermProgress({ dates, today }: { dates: TermDates; today: LocalD
       )}
       <Text variant="callout" tone="muted">
         {termStart || termEnd
-          ? 'There are no classes or reminders outside these dates.'
+          ? 'No classes or reminders outside these dates.'
           : 'With dates, classes and reminders stop between terms, and a class can run in odd or even weeks.'}
       </Text>
     </HeroCard>

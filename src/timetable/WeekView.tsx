@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { joinDetails } from '../common/text'
 import { addDays, DAYS_PER_WEEK, getWeekStart, listDates, type LocalDate } from '../time/calendar'
 import { formatDateRange } from '../time/format'
+import { useToday } from '../time/useClock'
 import { WeekBar } from '../ui/WeekBar'
 import { getDaySchedule, type Occurrence } from './occurrences'
 import { OutsideTermCard } from './OutsideTermCard'
@@ -21,12 +22,16 @@ type Props = {
 export function WeekView({ schedule, date, onSelectDate, onOpenDay, onOpen }: Props) {
   const weekStart = getWeekStart(date)
   const weekEnd = addDays(weekStart, DAYS_PER_WEEK - 1)
+  const isThisWeek = getWeekStart(useToday()) === weekStart
   const week = listDates(weekStart, weekEnd).map((weekDate) => getDaySchedule(schedule, weekDate))
 
   return (
     <View>
       <WeekBar
-        label={joinDetails(formatTermWeek(schedule.timetable, date), formatDateRange(weekStart, weekEnd))}
+        label={joinDetails(
+          formatTermWeek(schedule.timetable, date),
+          isThisWeek ? 'This week' : formatDateRange(weekStart, weekEnd),
+        )}
         onWeekChange={(weekOffset) => onSelectDate(addDays(date, weekOffset * DAYS_PER_WEEK))}
       />
       {week.every(({ isOutsideTerm }) => isOutsideTerm) ? (

@@ -4,7 +4,7 @@ import type { DaySchedule } from './occurrences'
 import { applySlotForm, shortTextSchema, type SlotFormValues, timeRangeSchema } from './slotFormValues'
 import type { TimeRange } from './slots'
 import { listSubjects } from './subjects'
-import type { TimetableDraft } from './timetableDraft'
+import { createDraft, type TimetableDraft } from './timetableDraft'
 import type { TimetableEdit } from './usePublishTimetable'
 
 export const classChangeSchema = timeRangeSchema.safeExtend({ room: shortTextSchema })
@@ -22,12 +22,14 @@ export function buildSlotOverride(slot: Slot, values: TimeRange & { room: string
   }
 }
 
-/** Returns the classes of `day` as a draft, against which the form for an extra class suggests and warns. */
+/** Returns the week with the classes of `day` on its weekday, against which the extra class form suggests and warns. */
 export function createDayDraft(timetable: Timetable, day: DaySchedule): TimetableDraft {
-  const slots = day.occurrences.map(({ slotId, subject, start, end, room, teacher, group }) => ({
+  const weekday = getWeekday(day.date)
+  const { subjects, slots } = createDraft(timetable)
+  const daySlots = day.occurrences.map(({ slotId, subject, start, end, room, teacher, group }) => ({
     id: slotId,
     subjectId: subject.id,
-    weekday: getWeekday(day.date),
+    weekday,
     weekParity: 'every' as const,
     start,
     end,
@@ -35,7 +37,7 @@ export function createDayDraft(timetable: Timetable, day: DaySchedule): Timetabl
     teacher,
     group,
   }))
-  return { subjects: listSubjects(timetable), slots }
+  return { subjects, slots: [...daySlots, ...slots.filter((slot) => slot.weekday !== weekday)] }
 }
 
 export function buildExtraClassEdit(

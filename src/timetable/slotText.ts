@@ -32,8 +32,8 @@ export function describeSlotDetails(slot: Pick<DraftSlot, 'room' | 'teacher' | '
 
 export const CHANGE_CHIPS = {
   extra: { label: 'Extra', tone: 'info' },
-  modified: { label: 'Changed', tone: 'warning' },
-  cancelled: { label: 'Cancelled', tone: 'danger' },
+  modified: { label: 'Changed', tone: 'info' },
+  cancelled: { label: 'Called off', tone: 'neutral' },
 } as const
 
 /** "Odd weeks" or "Even weeks"; null for a class that runs every week. */

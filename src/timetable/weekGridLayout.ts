@@ -4,7 +4,7 @@ import type { TimeRange } from './slots'
 import { listAllOccurrences } from './timetableView'
 
 const FRIDAY = 5
-const HOURS_PER_DAY = 24
+export const HOURS_PER_DAY = 24
 const MIN_HOUR_COUNT = 4
 const DEFAULT_FIRST_HOUR = 9
 /** A shorter class is drawn at this length, so that its label fits. */
@@ -67,13 +67,20 @@ function getInitials(words: readonly string[], maxLength: number): string {
   return initials.join('').toUpperCase()
 }
 
+/** An abbreviation reads better when it ends in a consonant: "Datab.", not "Databa.". */
+function abbreviateWord(word: string, maxLength: number): string {
+  const characters = [...word]
+  if (characters.length <= maxLength) return word
+  const prefix = characters.slice(0, maxLength - 1).join('')
+  return `${prefix.replace(/[aeiou]+$/, '')}.`
+}
+
 /** Breaks `name` into lines between words, shortening long words. Where that cannot fit, returns its initials. */
 export function fitLabel(name: string, columnCount: number, lineCount: number): string[] {
   const words = name.split(/\s+/)
   const lines: string[] = []
   for (const word of words) {
-    const characters = [...word]
-    const fittedWord = characters.length > columnCount ? `${characters.slice(0, columnCount - 1).join('')}.` : word
+    const fittedWord = abbreviateWord(word, columnCount)
     const extendedLine = `${lines.at(-1)} ${fittedWord}`
     if (lines.length > 0 && extendedLine.length <= columnCount) lines[lines.length - 1] = extendedLine
     else lines.push(fittedWord)
