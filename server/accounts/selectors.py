@@ -1,5 +1,7 @@
 from typing import Any
 
+from django.shortcuts import get_object_or_404
+
 from accounts.models import User
 from campuses.models import Membership, Role, Section
 from core.transactions import read_from_one_snapshot
@@ -8,7 +10,7 @@ from core.transactions import read_from_one_snapshot
 @read_from_one_snapshot()
 def load_account(user: User) -> dict[str, Any]:
     """Returns the fields of `AccountSerializer`."""
-    user = User.objects.select_related("settings", "membership__section__batch__college").get(pk=user.pk)
+    user = get_object_or_404(User.objects.select_related("settings", "membership__section__batch__college"), pk=user.pk)
     membership: Membership | None = getattr(user, "membership", None)
     section_id = membership.section_id if membership else None
     enrollments = list(user.enrollments.select_related("timetable__section__batch").order_by("followed_from", "id"))

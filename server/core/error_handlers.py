@@ -8,6 +8,8 @@ from typing import Any
 import kombu.exceptions
 import redis
 from django import db
+from django.conf import settings
+from django.core.exceptions import RequestDataTooBig
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions
 from rest_framework.response import Response
@@ -45,6 +47,8 @@ def convert_exception(exception: Exception) -> ApiError | None:
             return ApiError(ErrorCode.INVALID_INPUT, "The request has invalid fields.", fields=fields)
         case exceptions.NotAuthenticated() | exceptions.AuthenticationFailed():
             return ApiError(ErrorCode.NOT_AUTHENTICATED, "The token is missing, invalid, expired or revoked.")
+        case RequestDataTooBig():
+            return ApiError(ErrorCode.BODY_TOO_LARGE, f"The body exceeds {settings.DATA_UPLOAD_MAX_MEMORY_SIZE} bytes.")
         case Http404():
             return ApiError(ErrorCode.NOT_FOUND, str(exception))
         case exceptions.Throttled():

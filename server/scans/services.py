@@ -1,5 +1,4 @@
 from io import BytesIO
-from typing import IO, Any
 from uuid import UUID
 
 from django.core.files.base import ContentFile, File
@@ -66,8 +65,9 @@ def get_scan(user: User, scan_id: UUID) -> ScanJob:
     return job
 
 
-def open_scan_image(user: User, scan_id: UUID) -> IO[Any]:
+def read_scan_image(user: User, scan_id: UUID) -> bytes:
     try:
-        return get_scan(user, scan_id).image.open("rb")
+        with get_scan(user, scan_id).image.open("rb") as image_file:
+            return bytes(image_file.read())
     except FileNotFoundError as error:
         raise Http404("The scan's image has been deleted.") from error

@@ -10,7 +10,6 @@ from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
 
 from core.errors import ApiError, ErrorCode
-from core.parsers import get_content_length
 from core.usage_limits import UsageLimit
 
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
@@ -27,7 +26,10 @@ class ScanUploadParser(MultiPartParser):
     def parse(
         self, stream: IO[Any], media_type: str | None = None, parser_context: Mapping[str, Any] | None = None
     ) -> "DataAndFiles[Any, Any]":
-        require_image_size_within_limit(get_content_length(parser_context) - MAX_MULTIPART_OVERHEAD_BYTES)
+        assert parser_context is not None
+        # Django never reads past Content-Length, so the header bounds the body.
+        content_length = int(parser_context["request"].headers["Content-Length"])
+        require_image_size_within_limit(content_length - MAX_MULTIPART_OVERHEAD_BYTES)
         return super().parse(stream, media_type, parser_context)
 
 

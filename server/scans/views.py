@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.http import FileResponse
+from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from rest_framework.negotiation import DefaultContentNegotiation
 from rest_framework.renderers import BaseRenderer, JSONRenderer
@@ -47,7 +47,7 @@ class ScanImageView(APIView):
     content_negotiation_class = JsonErrorNegotiation
 
     @describe_operation("getScanImage", {(200, "image/png"): OpenApiTypes.BINARY})
-    def get(self, request: AuthenticatedRequest, scan_id: UUID) -> FileResponse:
+    def get(self, request: AuthenticatedRequest, scan_id: UUID) -> HttpResponse:
         """Returns the image as it was recognised: upright, downscaled and without metadata."""
-        image_file = services.open_scan_image(request.user, scan_id)
-        return FileResponse(image_file, content_type="image/png", headers={"Cache-Control": "private, no-store"})
+        png_bytes = services.read_scan_image(request.user, scan_id)
+        return HttpResponse(png_bytes, content_type="image/png", headers={"Cache-Control": "private, no-store"})

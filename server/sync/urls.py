@@ -1,5 +1,6 @@
 from django.urls import path
+from django.views.decorators.gzip import gzip_page
 
 from sync import views
 
-urlpatterns = [path("sync", views.SyncView.as_view())]
+urlpatterns = [path("sync", gzip_page(views.SyncView.as_view()))]

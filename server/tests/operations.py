@@ -81,14 +81,8 @@ def prepare_requests(campus):
         "createScan": lambda client: api.create_scan(client, target="section"),
         "getScan": lambda client: client.get(scan),
         "cancelScan": lambda client: client.delete(scan),
-        "getScanImage": lambda client: read_stream(client.get(f"{scan}/image")),
+        "getScanImage": lambda client: client.get(f"{scan}/image"),
     }
-
-
-def read_stream(response):
-    """Reading a file response to its end closes the file."""
-    response.getvalue()
-    return response
 
 
 def send_and_roll_back(send_request, client):

@@ -4,7 +4,7 @@ import yaml
 from django.core.management import call_command
 from django.core.signals import request_finished, request_started
 from django.db import close_old_connections
-from hypothesis import HealthCheck, given, settings
+from hypothesis import HealthCheck, Phase, given, settings
 from hypothesis import strategies as st
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
@@ -24,8 +24,8 @@ schema = schemathesis.openapi.from_path(SCHEMA_PATH)
 schema.app = application
 
 
-@pytest.fixture(autouse=True)
-def keep_test_transaction_open():
+@pytest.fixture
+def keep_test_transaction_open(stored_ids):
     """As Django's test client does, because a WSGI request would close the connection that holds the transaction."""
     for signal in (request_started, request_finished):
         signal.disconnect(close_old_connections)
@@ -70,13 +70,24 @@ def test_committed_schema_is_current(tmp_path):
     assert yaml.safe_load((tmp_path / "openapi.yaml").read_text()) == yaml.safe_load(SCHEMA_PATH.read_text())
 
 
+@pytest.mark.usefixtures("keep_test_transaction_open")
 @pytest.mark.parametrize("operation_id", sorted(list_operation_ids()))
 def test_generated_requests_get_replies_that_match_the_schema(campus, stored_ids, operation_id):
     operation = schema.find_operation_by_id(operation_id)
-    headers = {"Authorization": f"Bearer {create_session(campus.maintainer).access_token}"}
+    headers = {
+        "Authorization": f"Bearer {create_session(campus.maintainer).access_token}",
+        "Accept-Encoding": "identity",
+    }
     cases = st.one_of([operation.as_strategy(generation_mode=mode) for mode in schemathesis.GenerationMode])
 
-    @settings(max_examples=20, derandomize=True, database=None, deadline=None, suppress_health_check=list(HealthCheck))
+    @settings(
+        max_examples=20,
+        phases=[Phase.generate],
+        derandomize=True,
+        database=None,
+        deadline=None,
+        suppress_health_check=list(HealthCheck),
+    )
     @given(case=cases, uses_random_ids=st.sampled_from([False, False, False, True]))
     def check_case(case, uses_random_ids):
         if not uses_random_ids:

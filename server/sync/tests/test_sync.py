@@ -132,3 +132,7 @@ def test_save_that_commits_between_two_queries_of_a_sync_arrives_whole(campus, m
 
     timetables = [during["timetables"][0], after["timetables"][0]]
     assert [(len(item["subjects"]), len(item["slots"])) for item in timetables] == [(1, 1), (2, 2)]
+
+
+def test_snapshot_is_compressed(member_client):
+    assert member_client.get("/sync", HTTP_ACCEPT_ENCODING="gzip").headers["Content-Encoding"] == "gzip"
