@@ -29,12 +29,14 @@ test("a change of section carries 14/20 over, with today's mark counted once", a
   const [physics] = await addClasses(user, [{ subject: 'Physics', time: '09:00-10:00' }])
   await putPastRecords(user, physics, [...Array(13).fill('present'), ...Array(6).fill('absent')])
   await putRecord(user, physics, TODAY, 'present')
-  const otherSection = await setUpSection(otherMaintainer, { batchId, name: 'B' })
+  await setUpSection(otherMaintainer, { batchId, name: 'B' })
   await addClasses(otherMaintainer, [{ subject: 'physics', time: '09:00-10:00' }])
   const page = await openApp(user)
 
   await openSetting(page, 'Change section')
-  await joinSectionOnScreen(page, otherSection)
+  await pressButton(page, 'Another section of my batch')
+  await pressButton(page, 'B 1 member')
+  await pressButton(page, 'Join')
   await pressButton(page, 'Carry over 1 subject')
 
   await expect(page.getByRole('radio', { name: /Present/ }).first()).toBeChecked()

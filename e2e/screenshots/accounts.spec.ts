@@ -141,6 +141,9 @@ test('maintainers and change of section', async ({ openApp }) => {
   await pressButton(page, 'Close')
   await pressButton(page, 'Back')
   await pressButton(page, 'Change section')
+  await expect(page.getByText(/\d+ members?/).last()).toBeVisible()
+  await captureScreen(page, 'change-section')
+
   await joinSectionOnScreen(page, otherSection)
   await page.getByRole('radio', { name: 'Lab Partner' }).click()
   await captureScreen(page, 'change-section-successor')

@@ -58,6 +58,7 @@ export async function addEntry(page: Page, noun: 'college' | 'batch' | 'section'
 export async function openSectionList(page: Page, section: AccountSection): Promise<void> {
   await page.getByRole('searchbox', { name: 'Search colleges' }).fill(section.collegeName)
   await pressButton(page, section.collegeName)
+  await page.getByRole('searchbox', { name: 'Search batches' }).waitFor()
   await pressButton(page, section.batchName)
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { describeError } from '../api/describeError'
 import { isRefusal } from '../api/errors'
@@ -7,8 +7,8 @@ import { zCodeVerificationRequest } from '../api/generated/zod.gen'
 import { spacing } from '../theme/tokens'
 import { Button } from '../ui/Button'
 import { CodeInput } from '../ui/CodeInput'
+import { ErrorMessage } from '../ui/ErrorMessage'
 import { Text } from '../ui/Text'
-import { useToast } from '../ui/ToastProvider'
 import { SignInStep } from './SignInStep'
 import { SubmitButton } from './SubmitButton'
 import { useCountdown } from './useCountdown'
@@ -19,7 +19,6 @@ const RESEND_DELAY_SECONDS = 30
 type CodeStepProps = { email: string; onChangeEmail: () => void; onUsePassword: () => void }
 
 export function CodeStep({ email, onChangeEmail, onUsePassword }: CodeStepProps) {
-  const { showToast } = useToast()
   const [code, setCode] = useState('')
   const [codeError, setCodeError] = useState<string | null>(null)
   const [requestError, setRequestError] = useState<Error | null>(null)
@@ -53,9 +52,7 @@ export function CodeStep({ email, onChangeEmail, onUsePassword }: CodeStepProps)
       onSuccess() {
         changeCode('')
         restart()
-        showToast({ message: 'New code sent. Check your spam folder too.' })
       },
-      onError: (error) => showToast({ message: describeError(error) }),
     })
   }
 
@@ -69,16 +66,25 @@ export function CodeStep({ email, onChangeEmail, onUsePassword }: CodeStepProps)
         <Button variant="text" label="Send again" loading={resend.isPending} onPress={resendCode} />
       )}
       <Button variant="text" label="Use password instead" onPress={onUsePassword} />
-      <Button variant="text" label="Change email address" onPress={onChangeEmail} />
     </>
   )
 
   return (
     <SignInStep
       title="Enter your code"
-      message={`We emailed six digits to ${email}. They work for 10 minutes.`}
+      message={
+        resend.isSuccess
+          ? 'We emailed you a new code. Check your spam folder too.'
+          : 'We emailed you six digits. They work for 10 minutes.'
+      }
       links={links}
     >
+      <View style={styles.recipient}>
+        <Text variant="label" style={styles.email}>
+          {email}
+        </Text>
+        <Button variant="text" label="Change" aria-label="Change email address" onPress={onChangeEmail} />
+      </View>
       <CodeInput
         label="Code"
         autoFocus
@@ -93,10 +99,13 @@ export function CodeStep({ email, onChangeEmail, onUsePassword }: CodeStepProps)
         loading={verification.isPending}
         onPress={() => submitCode(code)}
       />
+      {resend.error && <ErrorMessage message={describeError(resend.error)} />}
     </SignInStep>
   )
 }
 
 const styles = StyleSheet.create({
+  recipient: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.md, marginRight: -spacing.sm },
+  email: { flex: 1 },
   countdown: { alignSelf: 'center', padding: spacing.sm },
 })

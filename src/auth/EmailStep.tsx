@@ -25,6 +25,8 @@ export function EmailStep({ initialEmail, onEmailChange, onCodeSent, onUsePasswo
     validationLogic: revalidateLogic(),
     validators: { onDynamic: formSchema },
     onSubmit({ value }) {
+      // A second request would invalidate the code that is on its way.
+      if (request.isPending) return
       const { email } = formSchema.parse(value)
       request.mutate(email, { onSuccess: () => onCodeSent(email) })
     },

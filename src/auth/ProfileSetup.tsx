@@ -2,8 +2,9 @@ import { revalidateLogic, useForm } from '@tanstack/react-form'
 import { z } from 'zod'
 
 import { useStudentData } from '../sync/UserSessionContext'
+import { HeroCard } from '../ui/HeroCard'
 import { Screen } from '../ui/Screen'
-import { SectionLabel } from '../ui/SectionLabel'
+import { Text } from '../ui/Text'
 import { toTextFieldProps } from '../ui/toTextFieldProps'
 import { displayNameSchema, NEW_PASSWORD_HINT, optionalPasswordSchema } from './accountSchemas'
 import { DisplayNameField, NewPasswordField } from './profileFields'
@@ -32,7 +33,10 @@ export function ProfileSetup() {
       trailing={<SignOutChip />}
       footer={<SubmitButton label="Continue" error={update.error} loading={update.isPending} onPress={submitForm} />}
     >
-      <SectionLabel title="Tell us who you are, then find your class." />
+      <HeroCard>
+        <Text variant="title">Your account is ready</Text>
+        <Text variant="callout">Add your name, then find your class.</Text>
+      </HeroCard>
       <form.Field name="displayName">
         {(field) => <DisplayNameField {...toTextFieldProps(field)} autoFocus onSubmitEditing={submitForm} />}
       </form.Field>

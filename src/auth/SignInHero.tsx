@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { spacing } from '../theme/tokens'
 import { BrandMark } from '../ui/BrandMark'
 import { Text } from '../ui/Text'
-import { useIsKeyboardVisible } from './useIsKeyboardVisible'
+import { useIsKeyboardVisible } from '../ui/useIsKeyboardVisible'
 
 /** Shrinks to the name while the keyboard is open, so that the form stays in view on a small phone. */
 export function SignInHero() {

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query'
 
 import { getSync } from '../api/generated/sdk.gen'
+import { createTestImageSource, TEST_IMAGE } from '../testing/createTestImageSource'
 import { buildRecord, buildSlot, buildStudentData, buildWeeklyRecords, USER_ID } from '../testing/factories'
 import { createMemoryKeyValueStore, createMemorySecretStore } from '../testing/memoryStores'
 import { mockApi, replyWithError, replyWithJson } from '../testing/mockApi'
@@ -27,6 +28,7 @@ async function signIn() {
     apiBaseUrl: 'http://localhost',
     keyValueStore: createMemoryKeyValueStore(),
     secretStore: createMemorySecretStore(),
+    imageSource: createTestImageSource(),
     reportError: jest.fn(),
   }
   const sessions = createSessionManager(services)
@@ -126,4 +128,13 @@ test('erasing an account leaves nothing on the device', async () => {
   await sessions.eraseAccount(USER_ID)
 
   expect(await services.keyValueStore.getAllKeys()).toEqual([])
+})
+
+test("signing out deletes an unsaved scan's photo", async () => {
+  const { services, sessions, getUserSession } = await signIn()
+  await services.imageSource.storeImage('scan', TEST_IMAGE)
+
+  await sessions.signOut(getUserSession())
+
+  expect(await services.imageSource.getStoredImageUri('scan')).toBeNull()
 })

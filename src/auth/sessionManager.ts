@@ -63,11 +63,13 @@ export function createSessionManager(services: Services, beforeSignOut?: (userSe
       await beforeSignOut?.(userSession)
       await endSession()
       await userSession.localDocuments.clear()
+      await services.imageSource.deleteStoredImage()
     },
     /** Erases everything that this device holds of an account that the server has deleted. */
     async eraseAccount(userId: string): Promise<void> {
       await endSession()
       await openUserDocuments(services, userId).clear()
+      await services.imageSource.deleteStoredImage()
     },
   }
 }

@@ -1,5 +1,5 @@
+import { joinDetails } from '../common/text'
 import { useStudentData } from '../sync/UserSessionContext'
-import { Chip } from '../ui/Chip'
 import { ListRow } from '../ui/ListRow'
 import { type CampusEntry, type CampusLevel, formatMemberCount } from './campusLevels'
 
@@ -16,8 +16,7 @@ export function CampusEntryRow({ level, entry, onSelect }: CampusEntryRowProps) 
     <ListRow
       icon={LEVEL_ICONS[level.noun]}
       title={entry.name}
-      subtitle={formatMemberCount(entry.memberCount)}
-      trailing={isCurrent && <Chip label="Yours" />}
+      subtitle={joinDetails(formatMemberCount(entry.memberCount), isCurrent && `Your ${level.noun}`)}
       onPress={() => onSelect(entry)}
     />
   )

@@ -118,6 +118,15 @@ describe('the day of the move', () => {
     expect(getTotals(acceptOffers(data), second)).toBe('2/4')
   })
 
+  test('a mark moves to one of two parallel labs, not to both', () => {
+    const slots = ['B1', 'B2'].map((group) => buildSlot({ subjectId: second.subject.id, group }))
+    const withLabs = { timetable: { ...second.timetable, slots } }
+
+    const data = acceptOffers(buildMove([first, withLabs], { records: [buildRecord(first.slot)] }))
+
+    expect(getTotals(data, second)).toBe('1/1')
+  })
+
   test('a morning class in the old section and an afternoon class in the new one both count', () => {
     const afternoon = buildSection('B', { start: '14:00' })
 

@@ -55,19 +55,26 @@ function listSourceTimetables(data: StudentData): Timetable[] {
   )
 }
 
-function readHistory(data: StudentData, timetable: Timetable, subject: Subject): SubjectHistory {
+/** Selects the present and absent records that count, by the subject that now stands for them. */
+const selectCountedRecords = createSelector(
+  [(data: StudentData) => data.records, (data: StudentData) => data.timetables, selectFindRecordExclusion],
+  (records, timetables, findExclusion) => {
+    const subjectById = new Map(timetables.flatMap((timetable) => [...indexSubjects(timetable)]))
+    const recordsBySubjectId = new Map([...subjectById.keys()].map((id): [string, AttendanceRecord[]] => [id, []]))
+    for (const record of listRecords(records)) {
+      if (record.status === null || record.status === 'cancelled' || findExclusion(record)) continue
+      recordsBySubjectId.get(subjectById.get(record.subjectId)?.id ?? record.subjectId)?.push(record)
+    }
+    return recordsBySubjectId
+  },
+)
+
+function readHistory(data: StudentData, subject: Subject): SubjectHistory {
   const attendance = selectAttendanceBySubjectId(data).get(subject.id)
-  const findExclusion = selectFindRecordExclusion(data)
-  const subjectById = indexSubjects(timetable)
   const { baseline, loggedAt } = getSubjectPreference(data.account, subject.id)
   return {
     totals: { attendedCount: attendance?.presentCount ?? 0, heldCount: attendance?.heldCount ?? 0 },
-    records: listRecords(data.records).filter(
-      (record) =>
-        subjectById.get(record.subjectId)?.id === subject.id &&
-        (record.status === 'present' || record.status === 'absent') &&
-        !findExclusion(record),
-    ),
+    records: selectCountedRecords(data).get(subject.id) ?? [],
     baselineDate: baseline?.baselineDate ?? '',
     baselineLoggedAt: loggedAt,
   }
@@ -103,23 +110,25 @@ function combineHistories(histories: SubjectHistory[]): { totals: Totals; record
 function createOffer(data: StudentData, subject: Subject, sources: Timetable[]): CarryOverOffer | [] {
   const timetable = selectTimetable(data)
   const baselineDate = selectEnrollment(data).followedFrom
-  const current = readHistory(data, timetable, subject)
+  const current = readHistory(data, subject)
   if (current.baselineDate >= baselineDate) return []
 
   const earlierHistories = sources.flatMap((source) => {
     const match = findMatchingSubject(source, subject)
     // The match must hold both ways, or a lecture's totals would also go to the lab that shares its code.
-    return match && findMatchingSubject(timetable, match)?.id === subject.id ? readHistory(data, source, match) : []
+    return match && findMatchingSubject(timetable, match)?.id === subject.id ? readHistory(data, match) : []
   })
   const { totals, records } = combineHistories([...earlierHistories, current])
   if (totals.heldCount === current.totals.heldCount) return []
 
-  const movedRecords = getDaySchedule(selectSchedule(data), baselineDate)
-    .occurrences.filter((occurrence) => occurrence.subject.id === subject.id)
-    .filter((occurrence) => !findRecord(data.records, occurrence)?.status)
-    .flatMap((occurrence) => {
-      const record = records.find(({ date, start }) => date === occurrence.date && start === occurrence.start)
-      return record ? { ...toRecordTarget(occurrence), status: record.status } : []
+  const { occurrences } = getDaySchedule(selectSchedule(data), baselineDate)
+  const movedRecords = records
+    .filter((record) => record.date === baselineDate && !current.records.includes(record))
+    .flatMap(({ start, status }) => {
+      const sameClass = occurrences.find(
+        (occurrence) => occurrence.subject.id === subject.id && occurrence.start === start,
+      )
+      return sameClass && !findRecord(data.records, sameClass)?.status ? { ...toRecordTarget(sameClass), status } : []
     })
   const countedOnTop = [...current.records.filter(({ date }) => date >= baselineDate), ...movedRecords]
   return { subject, totals, baseline: { ...addRecords(totals, countedOnTop, -1), baselineDate }, movedRecords }

@@ -8,7 +8,6 @@ import { getMemberName, useMembers } from '../campus/useMembers'
 import type { StackScreenProps } from '../navigation/routeParams'
 import { useStudentData, useUserSession } from '../sync/UserSessionContext'
 import { Banner } from '../ui/Banner'
-import { Chip } from '../ui/Chip'
 import { EmptyState } from '../ui/EmptyState'
 import { ListRow } from '../ui/ListRow'
 import { ListScreen } from '../ui/ListScreen'
@@ -53,7 +52,7 @@ function MemberList({ section, onBack }: { section: AccountSection; onBack: () =
             icon={member.isMaintainer ? 'key-outline' : 'person-outline'}
             iconTone={member.isMaintainer ? 'accent' : 'neutral'}
             title={getMemberName(member)}
-            trailing={member.id === userId && <Chip label="You" />}
+            subtitle={member.id === userId ? 'You' : undefined}
             onPress={canEdit ? () => setSelectedMember(member) : undefined}
           />
         )}

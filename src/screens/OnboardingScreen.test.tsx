@@ -106,3 +106,18 @@ test('joining leads through the groups and the reminder explanation to Today', a
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected()
 })
+
+test('the reminder explanation follows the scan of a personal timetable', async () => {
+  const { account, timetables } = buildStudentData({ timetable: buildTimetable({ ownerType: 'user' }) })
+  const handlers = {
+    'PUT /membership': () => replyWithJson(account),
+    'GET /sync': () => replyWithJson({ cursor: '2', isSnapshot: true, account, timetables, records: [] }),
+  }
+  await renderOnboarding(handlers, { services: { pushGateway: createFakePushGateway({ permission: 'requestable' }) } })
+  await pressAndSettle('button', 'Scan my own instead')
+  await advanceTime(10)
+
+  await pressAndSettle('button', 'Back')
+
+  expect(screen.getByRole('button', { name: 'Turn on reminders' })).toBeOnTheScreen()
+})

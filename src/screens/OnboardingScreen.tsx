@@ -12,7 +12,7 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
   return (
     <ParentList
       level={COLLEGE_LEVEL}
-      subtitle="Join your section to get its timetable"
+      subtitle="Find your class"
       trailing={<SignOutChip />}
       onSelect={(college) => navigation.navigate('ChooseBatch', { college })}
     />

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { getSectionTimetable } from '../api/generated/sdk.gen'
 import { formatSectionLabel } from '../campus/campusLevels'
@@ -9,9 +10,10 @@ import { createWeekPreview, type PreviewClass } from '../campus/weekPreview'
 import { formatClassCount, formatCount, joinDetails } from '../common/text'
 import type { StackScreenProps } from '../navigation/routeParams'
 import { useUserSession } from '../sync/UserSessionContext'
+import { spacing } from '../theme/tokens'
 import { formatWeekday } from '../time/format'
 import { useTimeFormat } from '../time/useClock'
-import { Chip } from '../ui/Chip'
+import { describeSlotDetails } from '../timetable/slotText'
 import { EmptyState } from '../ui/EmptyState'
 import { HeroCard } from '../ui/HeroCard'
 import { ListScreen } from '../ui/ListScreen'
@@ -39,8 +41,7 @@ export function SectionPreviewScreen({ navigation, route }: StackScreenProps<'Se
         end={formatTime(slot.end)}
         colour={subject.colour}
         title={subject.name}
-        subtitle={joinDetails(slot.room, slot.teacher, slot.weekParity !== 'every' && 'Every other week')}
-        trailing={slot.group && <Chip label={`Group ${slot.group}`} />}
+        subtitle={describeSlotDetails(slot)}
       />
     )
   }
@@ -61,18 +62,22 @@ export function SectionPreviewScreen({ navigation, route }: StackScreenProps<'Se
 
   return (
     <ListScreen
-      title={formatSectionLabel(batch.name, section.name)}
-      subtitle={college.name}
+      title="Is this your week?"
+      subtitle="Check it before you join"
       onBack={navigation.goBack}
       listHeader={
-        preview?.classCount ? (
-          <HeroCard>
-            <Text variant="title">{formatClassCount(preview.classCount)} a week</Text>
+        <HeroCard style={styles.summary}>
+          <Text variant="caption">{college.name}</Text>
+          <Text variant="title">{formatSectionLabel(batch.name, section.name)}</Text>
+          {preview?.classCount ? (
             <Text variant="callout">
-              {formatCount(preview.subjectCount, 'subject')} · Does this look like your week?
+              {joinDetails(
+                `${formatClassCount(preview.classCount)} a week`,
+                formatCount(preview.subjectCount, 'subject'),
+              )}
             </Text>
-          </HeroCard>
-        ) : null
+          ) : null}
+        </HeroCard>
       }
       sections={(preview?.days ?? []).map(({ weekday, classes }) => ({
         key: String(weekday),
@@ -86,3 +91,7 @@ export function SectionPreviewScreen({ navigation, route }: StackScreenProps<'Se
     />
   )
 }
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs },
+})

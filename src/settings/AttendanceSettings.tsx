@@ -28,7 +28,7 @@ export function AttendanceSettings() {
         <ListRow
           icon="share-outline"
           title="Export"
-          subtitle="Take a copy with you"
+          subtitle="For a spreadsheet or your calendar"
           onPress={() => navigation.navigate('Export')}
         />
       </RowGroup>
