@@ -102,10 +102,7 @@ test('today, with one-off changes', async ({ openApp }) => {
   const page = await openApp(user)
 
   await setClock(page, { date, time: '17:00' })
-  await expect(page.getByText('This day follows')).toBeVisible()
-  await captureScreen(page, 'today-changes')
-  await page.getByText('Time or room changed').scrollIntoViewIfNeeded()
-  await captureScreen(page, 'today-changes-list')
+  await captureWithText(page, 'This day follows', 'today-changes')
 })
 
 test('today, on days with no classes', async ({ openApp }) => {

@@ -5,14 +5,13 @@ import { findRecord } from '../sync/recordIndex'
 import { useStudentData } from '../sync/UserSessionContext'
 import { useNow, useTimeFormat } from '../time/useClock'
 import { hasEnded, hasStarted, type Occurrence } from '../timetable/occurrences'
+import { CHANGE_CHIPS, formatGroup } from '../timetable/slotText'
 import { Chip } from '../ui/Chip'
 import { TimeRow } from '../ui/TimeRow'
 import { toRecordTarget } from './attendanceWrites'
 import { SubjectHintChip } from './HintChip'
 import { selectFindRecordExclusion } from './recordExclusion'
 import { StatusControl } from './StatusControl'
-
-export const CHANGE_LABELS = { extra: 'Extra class', modified: 'Time or room changed', cancelled: 'Called off' }
 
 /** One class with its subject's hint and its status buttons. */
 export function OccurrenceRow({ occurrence, onPress }: { occurrence: Occurrence; onPress?(): void }) {
@@ -32,8 +31,8 @@ export function OccurrenceRow({ occurrence, onPress }: { occurrence: Occurrence;
     return isMarked ? null : 'not marked'
   }
 
-  const details = joinDetails(room, group && `Group ${group}`, describeState())
-  const changeChip = change && <Chip label={CHANGE_LABELS[change]} tone={isCancelled ? 'neutral' : 'info'} />
+  const details = joinDetails(room, group && formatGroup(group), describeState())
+  const changeChip = change && <Chip {...CHANGE_CHIPS[change]} />
 
   return (
     <TimeRow

@@ -162,6 +162,22 @@ describe('exceptional days', () => {
     expect(screen.queryAllByRole('radio')).toHaveLength(0)
   })
 
+  test('a coming holiday names the day on which classes resume', async () => {
+    const holidays = [buildHoliday({ startDate: '2027-01-14' })]
+    await renderToday({ timetable: { slots: [buildSlot({ weekday: 5 })], holidays } })
+
+    await pressByRole('button', /Thursday 14 January/)
+
+    expect(screen.getByText('Back on Friday')).toBeOnTheScreen()
+  })
+
+  test('an extra class is labelled', async () => {
+    const extraSlot = { ...earlySlot, isExtra: true, validFrom: MONDAY, validUntil: '2027-01-12' }
+    await renderToday({ timetable: { slots: [extraSlot] } })
+
+    expect(screen.getByText('Extra')).toBeOnTheScreen()
+  })
+
   test('a followed weekday is named', async () => {
     await renderToday({
       timetable: { dayOverrides: [{ date: '2027-01-16', weekday: 1 }] },
@@ -207,4 +223,14 @@ test('an idle poll renders neither the Today list nor the Attendance list', asyn
 
   expect(requests.filter(({ route }) => route === 'GET /sync')).toHaveLength(4)
   expect(renderList).not.toHaveBeenCalled()
+})
+
+test('a new minute renders the list once', async () => {
+  await renderToday()
+  await advanceTime(1000)
+  const renderList = jest.spyOn(SectionList.prototype, 'render')
+
+  await advanceTime(60_000)
+
+  expect(renderList).toHaveBeenCalledTimes(1)
 })

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native'
 
 import { isBelowGoal } from '../attendance/attendanceOverview'
 import { formatSummary } from '../attendance/attendanceText'
-import { CHANGE_LABELS } from '../attendance/OccurrenceRow'
 import { selectSubjectAttendance } from '../attendance/subjectAttendance'
 import { joinDetails } from '../common/text'
 import { useStudentData } from '../sync/UserSessionContext'
 import { spacing } from '../theme/tokens'
 import { useTimeFormat } from '../time/useClock'
 import type { Occurrence } from '../timetable/occurrences'
+import { CHANGE_CHIPS, formatGroup } from '../timetable/slotText'
 import { Chip } from '../ui/Chip'
 import { HeroCard } from '../ui/HeroCard'
 import { Icon } from '../ui/Icon'
@@ -34,7 +34,7 @@ export function ClassHero({ occurrence, label, isOngoing, countdown, countdownDe
   return (
     <HeroCard testID={testID} style={styles.card}>
       <View style={styles.line}>
-        <Chip label={label} dot={isOngoing} />
+        <Chip label={joinDetails(label, change && CHANGE_CHIPS[change].label)} dot={isOngoing} />
         {attendance && (
           <View style={styles.summary}>
             {isBelowGoal(attendance.hint) && <Icon name="alert-circle" size="sm" />}
@@ -49,9 +49,8 @@ export function ClassHero({ occurrence, label, isOngoing, countdown, countdownDe
           {subject.name}
         </Text>
         <Text variant="callout" tone="muted" tabular>
-          {joinDetails(room, formatTimeRange(occurrence), group && `Group ${group}`, teacher)}
+          {joinDetails(room, formatTimeRange(occurrence), group && formatGroup(group), teacher)}
         </Text>
-        {change && <Text variant="label">{CHANGE_LABELS[change]}</Text>}
       </View>
       <View style={[styles.line, styles.countdown]}>
         <Text variant="largeTitle" tabular>
@@ -73,7 +72,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   subject: { gap: spacing.xxs },

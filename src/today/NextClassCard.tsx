@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 
 import { SubjectHintChip } from '../attendance/HintChip'
-import { CHANGE_LABELS } from '../attendance/OccurrenceRow'
 import { joinDetails } from '../common/text'
 import { sizes, spacing } from '../theme/tokens'
 import { useTimeFormat } from '../time/useClock'
 import type { Occurrence } from '../timetable/occurrences'
+import { CHANGE_CHIPS } from '../timetable/slotText'
 import { Card } from '../ui/Card'
 import { Text } from '../ui/Text'
 import { useFontScale } from '../ui/useFontScale'
@@ -32,7 +32,7 @@ export function NextClassCard({ occurrence, label, countdown, testID }: Props) {
         </Text>
         <Text variant="rowTitle">{subject.name}</Text>
         <Text variant="caption" tone="muted" tabular>
-          {joinDetails(room, formatTimeRange(occurrence), change && CHANGE_LABELS[change])}
+          {joinDetails(room, formatTimeRange(occurrence), change && CHANGE_CHIPS[change].label)}
         </Text>
       </View>
       <View style={styles.figures}>
