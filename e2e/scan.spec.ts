@@ -149,6 +149,24 @@ test('a week entered by hand is published as one version', async ({ openApp }) =
   expect(slots.map(({ weekday, start }) => `${weekday} ${start}`).sort()).toEqual(['1 09:00', '1 10:30', '3 09:00'])
 })
 
+test('manual entry keeps a class that another maintainer saved meanwhile', async ({ openApp }) => {
+  const { user } = await createMaintainer()
+  await addClasses(user, [{ subject: 'Data Structures', weekday: 1, time: '09:00-10:00' }])
+  const page = await openApp(user)
+  await openScanScreen(page)
+  await getButton(page, 'Enter manually').click()
+  await editFirstRoom(page, 'LH-999')
+  await addClasses(user, [{ subject: 'Physics', weekday: 2, time: '09:00-10:00', room: 'Lab 1' }])
+
+  await getButton(page, 'Save timetable').click()
+  await getButton(page, 'Save').click()
+  await getButton(page, 'Save my changes').click()
+
+  await expect(page.getByText(/2 classes a week in 2 subjects/)).toBeVisible()
+  const { slots } = await fetchTimetable(user)
+  expect(slots.flatMap(({ room, validUntil }) => (validUntil ? [] : room)).sort()).toEqual(['LH-999', 'Lab 1'])
+})
+
 test('a tap and a pinch magnify the photo', async ({ openApp }) => {
   const { user } = await createMaintainer()
   const page = await openApp(user)

@@ -152,6 +152,10 @@ test('periods without times', async ({ openApp }) => {
   await captureScreen(page, 'scan-review-periods')
   await getButton(page, 'Save timetable').click()
   await captureScreen(page, 'scan-period')
+  await getButton(page, 'Close').click()
+  await getButton(page, 'Enlarge photo').click()
+  await getButton(page, 'Rotate').click()
+  await captureScreen(page, 'scan-photo-rotated')
 })
 
 test('manual entry', async ({ openApp }) => {

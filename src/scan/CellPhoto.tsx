@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native'
 
-import type { PickedImage } from '../services/imageSource'
 import type { ReviewRow } from './reviewDraft'
+import type { DraftPhoto } from './useDraftPhoto'
 import { ZoomablePhoto } from './ZoomablePhoto'
 
 const WINDOW_FRACTION = 0.16
@@ -9,7 +9,7 @@ const WINDOW_FRACTION = 0.16
 const CELL_FILL = 0.65
 
 /** The part of the photo from which `row` was read. */
-export function CellPhoto({ photo, row }: { photo: PickedImage | null; row: ReviewRow | undefined }) {
+export function CellPhoto({ photo, row }: { photo: DraftPhoto | null; row: ReviewRow | undefined }) {
   const { height } = useWindowDimensions()
   if (!photo || !row?.boundingBox) return null
   return (

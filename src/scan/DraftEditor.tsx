@@ -50,7 +50,14 @@ export function DraftEditor(props: DraftEditorProps) {
 
   const controls = (
     <>
-      {photo && <ReviewPhoto photo={photo} rows={draft.rows} selectedRow={editor.selectedRow} />}
+      {photo && (
+        <ReviewPhoto
+          photo={photo}
+          rows={draft.rows}
+          selectedRow={editor.selectedRow}
+          onEnlarge={() => editor.openSheet({ kind: 'photo' })}
+        />
+      )}
       {draft.rows.length > 0 && (
         <SegmentedControl label="Show" options={VIEW_OPTIONS} value={view} onChange={setView} />
       )}

@@ -1,6 +1,5 @@
 import { useState } from 'react'
 
-import type { PickedImage } from '../services/imageSource'
 import { FormSheet } from '../timetable/FormSheet'
 import { timeRangeSchema } from '../timetable/slotFormValues'
 import type { TimeRange } from '../timetable/slots'
@@ -10,11 +9,12 @@ import { CellPhoto } from './CellPhoto'
 import { listUntimedPeriods, type Period, suggestPeriodTime } from './periods'
 import type { ReviewRow } from './reviewDraft'
 import { describeRows } from './reviewText'
+import type { DraftPhoto } from './useDraftPhoto'
 
 type PeriodSheetProps = {
   period: Period
   rows: ReviewRow[]
-  photo: PickedImage | null
+  photo: DraftPhoto | null
   onSubmit(time: TimeRange): void
   onClose(): void
 }

@@ -1,28 +1,25 @@
-import { useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 
-import type { PickedImage } from '../services/imageSource'
 import { createStylesHook } from '../theme/createStylesHook'
 import { borderWidths, radii } from '../theme/tokens'
+import { Button } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
 import { Sheet } from '../ui/Sheet'
 import { encloseBoxes } from './photoViewport'
 import type { ReviewRow } from './reviewDraft'
+import type { DraftPhoto } from './useDraftPhoto'
 import { ZoomablePhoto } from './ZoomablePhoto'
 
-const WINDOW_FRACTIONS = { inline: 0.22, enlarged: 0.62 }
+const WINDOW_FRACTIONS = { inline: 0.22, enlarged: 0.54 }
 /** Inline, the day and time headers around the classes stay in view. Enlarged, the text is large enough to read. */
 const TABLE_FILLS = { inline: 0.75, enlarged: 1.8 }
 
-type ReviewPhotoProps = { photo: PickedImage; rows: ReviewRow[]; selectedRow: ReviewRow | null }
+type ReviewPhotoProps = { photo: DraftPhoto; rows: ReviewRow[]; selectedRow: ReviewRow | null }
 
-export function ReviewPhoto({ photo, rows, selectedRow }: ReviewPhotoProps) {
-  const styles = useStyles()
+function TablePhoto({ photo, rows, selectedRow, size }: ReviewPhotoProps & { size: 'inline' | 'enlarged' }) {
   const { height } = useWindowDimensions()
-  const [isEnlarged, setIsEnlarged] = useState(false)
   const tableBox = encloseBoxes(rows.flatMap(({ boundingBox }) => boundingBox ?? []))
-
-  const renderPhoto = (size: keyof typeof WINDOW_FRACTIONS) => (
+  return (
     <ZoomablePhoto
       photo={photo}
       height={height * WINDOW_FRACTIONS[size]}
@@ -30,22 +27,26 @@ export function ReviewPhoto({ photo, rows, selectedRow }: ReviewPhotoProps) {
       focus={{ box: tableBox, fill: TABLE_FILLS[size] }}
     />
   )
+}
 
+export function ReviewPhoto({ onEnlarge, ...props }: ReviewPhotoProps & { onEnlarge(): void }) {
+  const styles = useStyles()
   return (
     <View>
-      {renderPhoto('inline')}
+      <TablePhoto {...props} size="inline" />
       <View style={styles.enlargeButton}>
-        <IconButton icon="expand-outline" label="Enlarge photo" onPress={() => setIsEnlarged(true)} />
+        <IconButton icon="expand-outline" label="Enlarge photo" onPress={onEnlarge} />
       </View>
-      <Sheet
-        visible={isEnlarged}
-        title="Your photo"
-        subtitle="Drag to move. Pinch or tap to zoom."
-        onClose={() => setIsEnlarged(false)}
-      >
-        {renderPhoto('enlarged')}
-      </Sheet>
     </View>
+  )
+}
+
+export function PhotoSheet({ onRotate, onClose, ...props }: ReviewPhotoProps & { onRotate(): void; onClose(): void }) {
+  const footer = <Button variant="secondary" icon="refresh" label="Rotate" onPress={onRotate} />
+  return (
+    <Sheet visible title="Your photo" subtitle="Drag to move. Pinch or tap to zoom." footer={footer} onClose={onClose}>
+      <TablePhoto {...props} size="enlarged" />
+    </Sheet>
   )
 }
 

@@ -1,19 +1,20 @@
-import type { PickedImage } from '../services/imageSource'
 import { SlotFormSheet } from '../timetable/SlotFormSheet'
 import type { TimetableDraft } from '../timetable/timetableDraft'
 import type { TimetablePublisher } from '../timetable/usePublishTimetable'
 import { PeriodSheet } from './PeriodSheet'
 import { type ReviewDraft, toTimetableDraft } from './reviewDraft'
+import { PhotoSheet } from './ReviewPhoto'
 import { RowSheet } from './RowSheet'
 import { SaveSheet } from './SaveSheet'
 import { listReviewSubjects } from './subjectEditing'
 import { SubjectSheet } from './SubjectSheet'
 import type { DraftEditorState } from './useDraftEditor'
+import type { DraftPhoto } from './useDraftPhoto'
 
 type ReviewSheetsProps = {
   editor: DraftEditorState
   draft: ReviewDraft
-  photo: PickedImage | null
+  photo: DraftPhoto | null
   publisher: TimetablePublisher
   onSaved(savedDraft: TimetableDraft): void
 }
@@ -68,6 +69,18 @@ export function ReviewSheets({ editor, draft, photo, publisher, onSaved }: Revie
           onSubmit={(time) => editor.submitPeriod(sheet.period, time, sheet.savesAfterwards)}
           onClose={closeSheet}
         />
+      )
+    case 'photo':
+      return (
+        photo && (
+          <PhotoSheet
+            photo={photo}
+            rows={draft.rows}
+            selectedRow={editor.selectedRow}
+            onRotate={editor.rotatePhoto}
+            onClose={closeSheet}
+          />
+        )
       )
     case 'save':
       return <SaveSheet draft={draft} publisher={publisher} onSaved={onSaved} onClose={closeSheet} />

@@ -2,7 +2,6 @@ import { useStore } from '@tanstack/react-form'
 import { useState } from 'react'
 
 import type { Timetable } from '../api/generated/types.gen'
-import type { PickedImage } from '../services/imageSource'
 import { FormSheet } from '../timetable/FormSheet'
 import { SlotFormFields } from '../timetable/SlotFormFields'
 import { getSlotFormValues, type SlotFormValues } from '../timetable/slotFormValues'
@@ -13,12 +12,13 @@ import { CellPhoto } from './CellPhoto'
 import { suggestPeriodTime } from './periods'
 import { isTimedRow, type ReviewDraft, type ReviewRow, toTimetableDraft } from './reviewDraft'
 import { countDoubtfulRows, formatPeriodNumber } from './reviewText'
+import type { DraftPhoto } from './useDraftPhoto'
 
 type RowSheetProps = {
   timetable: Timetable
   draft: ReviewDraft
   row: ReviewRow
-  photo: PickedImage | null
+  photo: DraftPhoto | null
   isStepping: boolean
   onSubmit(values: SlotFormValues): void
   onDelete(): void

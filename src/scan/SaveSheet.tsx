@@ -46,7 +46,7 @@ export function SaveSheet({ draft, publisher, onSaved, onClose }: SaveSheetProps
   const overlapCount = findOverlappingSlotIds(draftToSave.slots).size
   const warnings = [
     doubtfulCount > 0 && `${formatClassCount(doubtfulCount)} not checked yet.`,
-    overlapCount > 0 && `${formatClassCount(overlapCount)} overlap.`,
+    overlapCount > 0 && `${formatClassCount(overlapCount)} overlap, which is fine for electives.`,
   ].filter(Boolean)
   const consequences = [
     baseTimetable.ownerType === 'section' ? 'Everyone in your section gets it.' : 'Only you see it.',

@@ -25,7 +25,11 @@ export function SubjectList({ subjects, onEdit }: { subjects: ReviewSubject[]; o
             <ListRow
               key={entry.subject.id}
               title={entry.subject.name}
-              subtitle={joinDetails(entry.subject.code, describeRows(entry.rows), describeScannedName(entry))}
+              subtitle={joinDetails(
+                entry.subject.code !== entry.subject.name && entry.subject.code,
+                describeRows(entry.rows),
+                describeScannedName(entry),
+              )}
               leading={<SubjectStripe colour={entry.subject.colour} />}
               trailing={hasStoredSubjects && <MatchChip {...entry} />}
               onPress={() => onEdit(entry)}

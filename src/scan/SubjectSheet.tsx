@@ -2,7 +2,6 @@ import { revalidateLogic, useForm, useStore } from '@tanstack/react-form'
 import { useState } from 'react'
 
 import { joinDetails } from '../common/text'
-import type { PickedImage } from '../services/imageSource'
 import { useServices } from '../services/ServicesContext'
 import { pickFreeColour } from '../timetable/draftEditing'
 import { FormSheet } from '../timetable/FormSheet'
@@ -18,11 +17,12 @@ import { CellPhoto } from './CellPhoto'
 import { describeRows, describeScannedName } from './reviewText'
 import type { ReviewSubject, SubjectEdit } from './subjectEditing'
 import { findMergeTarget, NEW_SUBJECT_MATCH, subjectFormSchema, toSubjectEdit } from './subjectFormValues'
+import type { DraftPhoto } from './useDraftPhoto'
 
 type SubjectSheetProps = {
   source: ReviewSubject
   subjects: ReviewSubject[]
-  photo: PickedImage | null
+  photo: DraftPhoto | null
   onSubmit(edit: SubjectEdit): void
   onClose(): void
 }

@@ -4,27 +4,27 @@ import { Animated, View } from 'react-native'
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import type { BoundingBox } from '../api/generated/types.gen'
-import type { PickedImage } from '../services/imageSource'
 import { createStylesHook } from '../theme/createStylesHook'
-import { themes } from '../theme/themes'
-import { borderWidths, durations, radii, spacing } from '../theme/tokens'
+import { durations, radii, spacing } from '../theme/tokens'
 import { useAnimatedNumber } from '../ui/useAnimatedNumber'
+import { CellHighlight } from './CellHighlight'
 import {
   fitPhoto,
   focusViewport,
   panViewport,
   type PhotoFocus,
   type PhotoLayout,
+  rotateBox,
+  rotateSize,
   type Size,
   toggleZoom,
   type Viewport,
   zoomViewport,
 } from './photoViewport'
-
-const HIGHLIGHT_OPACITY = 0.28
+import type { DraftPhoto } from './useDraftPhoto'
 
 type ZoomablePhotoProps = {
-  photo: PickedImage
+  photo: DraftPhoto
   height: number
   highlight: BoundingBox | null
   /** What is in view at first. */
@@ -34,6 +34,7 @@ type ZoomablePhotoProps = {
 /** Zooms by pinch or tap, and pans by drag. */
 export function ZoomablePhoto({ height, ...props }: ZoomablePhotoProps) {
   const styles = useStyles()
+  const { quarterTurnCount } = props.photo
   const [frame, setFrame] = useState<Size | null>(null)
 
   // On Android a sheet is a window of its own, outside the app's gesture root.
@@ -46,7 +47,13 @@ export function ZoomablePhoto({ height, ...props }: ZoomablePhotoProps) {
         style={styles.window}
         onLayout={({ nativeEvent: { layout } }) => setFrame({ width: layout.width, height: layout.height })}
       >
-        {frame && frame.width > 0 && <PhotoCanvas key={frame.width} layout={fitPhoto(frame, props.photo)} {...props} />}
+        {frame && frame.width > 0 && (
+          <PhotoCanvas
+            key={`${frame.width}-${quarterTurnCount}`}
+            layout={fitPhoto(frame, rotateSize(props.photo, quarterTurnCount))}
+            {...props}
+          />
+        )}
       </View>
     </GestureHandlerRootView>
   )
@@ -56,7 +63,10 @@ type PhotoCanvasProps = Omit<ZoomablePhotoProps, 'height'> & { layout: PhotoLayo
 
 function PhotoCanvas({ layout, photo, highlight, focus }: PhotoCanvasProps) {
   const styles = useStyles()
-  const [initialViewport] = useState(() => focusViewport(layout, focus))
+  const { quarterTurnCount } = photo
+  const [initialViewport] = useState(() =>
+    focusViewport(layout, { ...focus, box: rotateBox(focus.box, quarterTurnCount) }),
+  )
   const [{ viewport, duration }, setMotion] = useState({ viewport: initialViewport, duration: 0 })
   const animation = { duration, useNativeDriver: true }
   const transform = [
@@ -89,24 +99,21 @@ function PhotoCanvas({ layout, photo, highlight, focus }: PhotoCanvasProps) {
   return (
     <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), tap)}>
       <View collapsable={false} style={[styles.fill, styles.centred]}>
-        <Animated.View style={[layout.photo, styles.photo, { transform }]}>
-          <Image source={photo.uri} allowDownscaling={false} style={styles.fill} />
+        <Animated.View style={[layout.photo, styles.photo, styles.centred, { transform }]}>
+          <View
+            style={[
+              rotateSize(layout.photo, quarterTurnCount),
+              { transform: [{ rotate: `${90 * quarterTurnCount}deg` }] },
+            ]}
+          >
+            <Image source={photo.uri} allowDownscaling={false} style={styles.fill} />
+          </View>
           {highlight && (
-            <View
-              testID="photo-highlight"
-              style={[
-                styles.highlight,
-                {
-                  left: highlight.x * layout.photo.width,
-                  top: highlight.y * layout.photo.height,
-                  width: highlight.width * layout.photo.width,
-                  height: highlight.height * layout.photo.height,
-                  borderWidth: borderWidths.focus / viewport.scale,
-                },
-              ]}
-            >
-              <View style={styles.highlightFill} />
-            </View>
+            <CellHighlight
+              box={rotateBox(highlight, quarterTurnCount)}
+              photoSize={layout.photo}
+              scale={viewport.scale}
+            />
           )}
         </Animated.View>
       </View>
@@ -114,13 +121,10 @@ function PhotoCanvas({ layout, photo, highlight, focus }: PhotoCanvasProps) {
   )
 }
 
-// The photo does not change with the theme, so neither does the highlight on it.
 const useStyles = createStylesHook(({ colors }) => ({
   frame: { padding: spacing.control, borderRadius: radii.card, backgroundColor: colors.inset },
   window: { flex: 1, borderRadius: radii.md, overflow: 'hidden' },
   fill: { flex: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
   photo: { pointerEvents: 'none' },
-  highlight: { position: 'absolute', borderColor: themes.light.colors.tones.warning.graphic },
-  highlightFill: { flex: 1, opacity: HIGHLIGHT_OPACITY, backgroundColor: themes.dark.colors.tones.warning.graphic },
 }))

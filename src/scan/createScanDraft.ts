@@ -65,7 +65,15 @@ export function createScanDraft(
 ): ReviewDraft {
   const scannedSubjects = groupBySubject(slots.map(truncateSlotText))
   const matches = matchSubjects(timetable, scannedSubjects)
-  const draft: ReviewDraft = { timetableId: timetable.id, baseRows: [], scan, subjects: [], scannedNames: {}, rows: [] }
+  const draft: ReviewDraft = {
+    timetableId: timetable.id,
+    baseRows: [],
+    scan,
+    quarterTurnCount: 0,
+    subjects: [],
+    scannedNames: {},
+    rows: [],
+  }
 
   for (const scanned of scannedSubjects) {
     let subject = matches.get(scanned)

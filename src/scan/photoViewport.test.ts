@@ -4,6 +4,7 @@ import {
   focusViewport,
   FULL_VIEWPORT,
   panViewport,
+  rotateBox,
   toggleZoom,
   zoomViewport,
 } from './photoViewport'
@@ -49,4 +50,8 @@ test('the box around two cells reaches their outer edges', () => {
       { ...size, x: 0.5, y: 0.25 },
     ]),
   ).toEqual({ x: 0.25, y: 0.25, width: 0.5, height: 0.5 })
+})
+
+test('a quarter turn moves the top left cell to the top right', () => {
+  expect(rotateBox({ x: 0, y: 0, width: 0.5, height: 0.25 }, 1)).toEqual({ x: 0.75, y: 0, width: 0.25, height: 0.5 })
 })

@@ -19,6 +19,16 @@ const TAP_SCALE = 3
 
 const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value))
 
+export function rotateSize({ width, height }: Size, quarterTurnCount: number): Size {
+  return quarterTurnCount % 2 === 0 ? { width, height } : { width: height, height: width }
+}
+
+/** Returns where `box` lies once its photo has been turned clockwise. */
+export function rotateBox(box: BoundingBox, quarterTurnCount: number): BoundingBox {
+  if (quarterTurnCount === 0) return box
+  return rotateBox({ x: 1 - box.y - box.height, y: box.x, ...rotateSize(box, 1) }, quarterTurnCount - 1)
+}
+
 export function fitPhoto(frame: Size, image: Size): PhotoLayout {
   const scale = Math.min(frame.width / image.width, frame.height / image.height)
   return { frame, photo: { width: image.width * scale, height: image.height * scale } }

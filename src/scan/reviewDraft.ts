@@ -18,6 +18,8 @@ export const reviewDraftSchema = z.object({
   baseRows: z.array(reviewRowSchema),
   /** Null in manual entry. Its `id` is also the key of the stored photo. */
   scan: z.object({ id: z.uuid(), photoWidth: z.number(), photoHeight: z.number() }).nullable(),
+  /** The clockwise turns that make a sideways photo upright. */
+  quarterTurnCount: z.int().min(0).max(3),
   /** Only the new and the edited subjects, so that saving reverts no change made elsewhere. */
   subjects: z.array(zSubject),
   /** The text in the photo, by the id of the subject that it was taken for. */
@@ -35,7 +37,15 @@ const UNSCANNED_ROW_FIELDS = { period: null, needsReview: false, boundingBox: nu
 
 export function createManualDraft(timetable: Timetable): ReviewDraft {
   const rows = createDraft(timetable).slots.map((slot) => ({ ...slot, ...UNSCANNED_ROW_FIELDS }))
-  return { timetableId: timetable.id, baseRows: rows, scan: null, subjects: [], scannedNames: {}, rows }
+  return {
+    timetableId: timetable.id,
+    baseRows: rows,
+    scan: null,
+    quarterTurnCount: 0,
+    subjects: [],
+    scannedNames: {},
+    rows,
+  }
 }
 
 /** Replays a manual draft's edits on `timetable`, so that saving it reverts nothing that was saved meanwhile. */
@@ -83,6 +93,10 @@ export function putRow(draft: ReviewDraft, row: ReviewRow): ReviewDraft {
 
 export function deleteRow(draft: ReviewDraft, rowId: string): ReviewDraft {
   return { ...draft, rows: draft.rows.filter(({ id }) => id !== rowId) }
+}
+
+export function rotatePhoto(draft: ReviewDraft): ReviewDraft {
+  return { ...draft, quarterTurnCount: (draft.quarterTurnCount + 1) % 4 }
 }
 
 /** Returns `timetable` with the draft's subjects in it, for the functions that look subjects up. */

@@ -4,7 +4,7 @@ import { buildSlot, buildSubject, buildTimetable, MONDAY } from '../testing/fact
 import { buildScanDraft } from '../testing/scanFactories'
 import { buildTimetableEdit } from '../timetable/timetableDraft'
 import { buildDraftToSave } from './draftToSave'
-import { applySubjectEdit, listReviewSubjects } from './subjectEditing'
+import { applySubjectEdit, listReviewSubjects, undoMerge } from './subjectEditing'
 import { NEW_SUBJECT_MATCH, toSubjectEdit } from './subjectFormValues'
 
 const databases = buildSubject({ name: 'Database Systems', code: 'CS301' })
@@ -73,4 +73,13 @@ test('a merge that moves attendance is saved on the source subject', () => {
   const edited = editSubject(draft, 'Database Systems', { matchId: physics.id, movesAttendance: true })
 
   expect(buildEdit(edited).subjects).toMatchObject([{ id: databases.id, mergedIntoId: physics.id }])
+})
+
+test('undoing a merge gives the subject its classes back', () => {
+  const draft = buildScanDraft([{ subject: 'Optics' }], timetable)
+  const source = listReviewSubjects(timetable, draft).find(({ subject }) => subject.name === 'Optics')
+
+  const restored = undoMerge(editSubject(draft, 'Optics', { matchId: physics.id }), source)
+
+  expect(countRowsByName(restored)).toEqual({ 'Database Systems': 0, Optics: 1, Physics: 0 })
 })

@@ -48,3 +48,8 @@ export function applySubjectEdit(draft: ReviewDraft, source: ReviewSubject, edit
   const isMerged = edit.movesAttendance || !source.isStored
   return isMerged ? putSubject(movedDraft, { ...source.subject, mergedIntoId: edit.targetId }) : movedDraft
 }
+
+/** Restores `source` as it was before its merge, and keeps every edit made since. */
+export function undoMerge(draft: ReviewDraft, source: ReviewSubject): ReviewDraft {
+  return moveRows(putSubject(draft, source.subject), source, source.subject.id)
+}

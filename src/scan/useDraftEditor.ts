@@ -16,8 +16,9 @@ import {
   putRow,
   type ReviewDraft,
   type ReviewRow,
+  rotatePhoto,
 } from './reviewDraft'
-import { applySubjectEdit, type ReviewSubject, type SubjectEdit } from './subjectEditing'
+import { applySubjectEdit, type ReviewSubject, type SubjectEdit, undoMerge } from './subjectEditing'
 
 export type OpenSheet =
   /** `isStepping` goes on to the next doubtful row. */
@@ -26,6 +27,7 @@ export type OpenSheet =
   | { kind: 'subject'; source: ReviewSubject }
   /** `savesAfterwards` goes on to the save confirmation once every period has a time. */
   | { kind: 'period'; period: Period; savesAfterwards: boolean }
+  | { kind: 'photo' }
   | { kind: 'save' }
 
 export type DraftActions = { updateDraft(update: DraftUpdate): void; undoEdit(update: DraftUpdate): void }
@@ -68,7 +70,8 @@ export function useDraftEditor(timetable: Timetable, draft: ReviewDraft, { updat
     updateDraft((current) => applySubjectEdit(current, source, edit))
     setSheet(null)
     if (edit.kind !== 'merge') return
-    showToast({ message: 'Subjects merged', action: { label: 'Undo', onPress: () => undoEdit(() => draft) } })
+    const undo = (): void => undoEdit((current) => undoMerge(current, source))
+    showToast({ message: 'Subjects merged', action: { label: 'Undo', onPress: undo } })
   }
 
   function submitPeriod(period: Period, time: TimeRange, savesAfterwards: boolean): void {
@@ -88,6 +91,7 @@ export function useDraftEditor(timetable: Timetable, draft: ReviewDraft, { updat
     setPeriodTimes: () => askForPeriodTimes(draft.rows, false),
     startSave: () => askForPeriodTimes(draft.rows, true),
     addRows: (edited: TimetableDraft) => updateDraft((current) => applyTimetableDraft(timetable, current, edited)),
+    rotatePhoto: () => updateDraft(rotatePhoto),
     submitRow,
     removeRow,
     submitSubject,
