@@ -2,6 +2,7 @@ from typing import Any
 
 from django.contrib import admin
 from django.contrib.admin.forms import AdminAuthenticationForm
+from django.contrib.auth.models import Group
 from django.core.exceptions import ValidationError
 
 from accounts.models import User
@@ -27,3 +28,5 @@ class RateLimitedLoginForm(AdminAuthenticationForm):
 
 
 admin.site.login_form = RateLimitedLoginForm
+# Operators are superusers, so groups have no use.
+admin.site.unregister(Group)

@@ -10,6 +10,7 @@ from django.db import transaction
 from accounts.sign_in import create_session, request_code
 from scans.models import ScanJob
 from tests import api
+from tests.client import ApiClient
 from tests.factories import HolidayFactory, UserFactory, create_member, encode_image
 
 SCHEMA_PATH = Path(__file__).parent.parent / "openapi.yaml"
@@ -83,6 +84,12 @@ def prepare_requests(campus):
         "cancelScan": lambda client: client.delete(scan),
         "getScanImage": lambda client: client.get(f"{scan}/image"),
     }
+
+
+def create_permitted_client(campus, operation_id):
+    if operation_id in ("getScan", "getScanImage", "cancelScan"):
+        return ApiClient(campus.member)
+    return ApiClient(campus.sibling_maintainer if operation_id.endswith("Exemption") else campus.maintainer)
 
 
 def send_and_roll_back(send_request, client):

@@ -1,4 +1,5 @@
 import pytest
+import requests
 import schemathesis
 import yaml
 from django.core.management import call_command
@@ -16,7 +17,13 @@ from schemathesis.specs.openapi.checks import (
 from accounts.sign_in import create_session
 from config.wsgi import application
 from tests import api
-from tests.operations import SCHEMA_PATH, list_operation_ids, send_and_roll_back
+from tests.operations import (
+    SCHEMA_PATH,
+    create_permitted_client,
+    list_operation_ids,
+    prepare_requests,
+    send_and_roll_back,
+)
 
 CHECKS = [not_a_server_error, status_code_conformance, content_type_conformance, response_schema_conformance]
 
@@ -46,8 +53,7 @@ def stored_ids(campus, maintainer_client):
         "slotId": campus.slot.id,
         "holidayId": api.create_holiday(maintainer_client).json()["id"],
         "scanId": api.create_scan(maintainer_client).json()["id"],
-        "date": api.TODAY,
-        "localDate": api.TODAY,
+        **dict.fromkeys(["date", "localDate", "startDate", "endDate", "termStart"], api.TODAY),
         "baseVersion": 0,
     }
 
@@ -64,10 +70,26 @@ def substitute_stored_ids(values, stored_ids):
     }
 
 
+def convert_response(response):
+    request = requests.Request(response.wsgi_request.method, response.wsgi_request.build_absolute_uri()).prepare()
+    headers = {name: [value] for name, value in response.items()}
+    return schemathesis.Response(response.status_code, headers, response.content, request, elapsed=0, verify=True)
+
+
 def test_committed_schema_is_current(tmp_path):
     call_command("spectacular", "--validate", "--fail-on-warn", file=tmp_path / "openapi.yaml")
 
     assert yaml.safe_load((tmp_path / "openapi.yaml").read_text()) == yaml.safe_load(SCHEMA_PATH.read_text())
+
+
+def test_successful_replies_match_the_schema(campus):
+    # In reverse order, so that the scan's image is read before cancelScan deletes it.
+    for operation_id, send_request in reversed(prepare_requests(campus).items()):
+        response = send_and_roll_back(send_request, create_permitted_client(campus, operation_id))
+
+        operation = schema.find_operation_by_id(operation_id)
+        assert str(response.status_code) in operation.definition.raw["responses"], operation_id
+        assert operation.is_valid_response(convert_response(response)), operation_id
 
 
 @pytest.mark.usefixtures("keep_test_transaction_open")
