@@ -176,6 +176,7 @@ test('subjects and term', async ({ openApp }) => {
   await captureScreen(page, 'term-confirm')
   await pressButton(page, 'Start new term')
   await expect(screen.getByText('Before the term')).toBeVisible()
+  await page.getByRole('radio', { name: 'Day' }).scrollIntoViewIfNeeded()
   await captureScreen(page, 'timetable-before-term')
 })
 

@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useState } from 'react'
 
-import { ConfirmSheet } from '../ui/ConfirmSheet'
+import { DiscardChangesSheet } from '../ui/DiscardChangesSheet'
 
 /**
  * While `isActive`, asks before the screen is left by any means: its Back button, a swipe or Android Back.
@@ -18,13 +18,8 @@ export function DiscardChangesGuard({ isActive }: { isActive: boolean }) {
   }
 
   return (
-    <ConfirmSheet
+    <DiscardChangesSheet
       visible={blockedAction !== null}
-      title="Discard your changes?"
-      message="They haven't been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      destructive
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
     />

@@ -1,6 +1,6 @@
 import { type ComponentProps, useState } from 'react'
 
-import { ConfirmSheet } from '../ui/ConfirmSheet'
+import { DiscardChangesSheet } from '../ui/DiscardChangesSheet'
 import { Sheet } from '../ui/Sheet'
 
 type Props = Omit<ComponentProps<typeof Sheet>, 'visible'> & { isDirty: boolean }
@@ -12,16 +12,7 @@ export function FormSheet({ isDirty, onClose, children, ...sheetProps }: Props) 
   return (
     <Sheet {...sheetProps} visible onClose={isDirty ? () => setIsConfirming(true) : onClose}>
       {children}
-      <ConfirmSheet
-        visible={isConfirming}
-        title="Discard your changes?"
-        message="They haven't been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={onClose}
-        onClose={() => setIsConfirming(false)}
-      />
+      <DiscardChangesSheet visible={isConfirming} onConfirm={onClose} onClose={() => setIsConfirming(false)} />
     </Sheet>
   )
 }

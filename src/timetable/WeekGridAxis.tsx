@@ -85,5 +85,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.sm,
     backgroundColor: colors.tones.accent.solid,
   },
-  currentTimeLine: { flex: 1, height: borderWidths.focus, backgroundColor: colors.tones.accent.solid },
+  currentTimeLine: { flex: 1, height: borderWidths.regular, backgroundColor: colors.tones.accent.graphic },
 }))

@@ -38,7 +38,7 @@ export function WeekGridBlock({ block, metrics: { columnWidth, textScale, getOff
   const top = getOffset(block.startMinute)
   const height = getOffset(block.endMinute) - top
   const lineCount = Math.max(1, Math.floor((height - 2 * TEXT_INSET) / (LINE_HEIGHT * textScale)))
-  const columnCount = Math.floor((width - 2 * spacing.xxs) / (CHARACTER_WIDTH * textScale))
+  const columnCount = Math.floor((width - 2 * TEXT_INSET) / (CHARACTER_WIDTH * textScale))
   const nameLines = fitLabel(subject.name, columnCount, lineCount)
   const changeLabel = change && CHANGE_CHIPS[change].label
   const details = (block.laneCount > 1 ? [group] : [changeLabel, room, group]).filter(Boolean)
