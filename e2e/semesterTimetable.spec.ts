@@ -124,7 +124,7 @@ test("semester: a new room and time for one date are marked on a member's Today"
 
   const ongoingCard = (await openApp(member, { date: TUESDAY, time: '08:20' })).getByTestId('ongoing')
   await expect(ongoingCard).toContainText('LH-110 · 08:00–09:00')
-  await expect(ongoingCard).toContainText('Time or room changed')
+  await expect(ongoingCard).toContainText('Changed')
 })
 
 test("semester: a Saturday that follows Monday has Monday's classes, recorded under Saturday", async ({ openApp }) => {
