@@ -1,7 +1,19 @@
 const expoConfig = require('eslint-config-expo/flat')
 const { defineConfig, globalIgnores } = require('eslint/config')
 
-const FEATURES = ['attendance', 'auth', 'campus', 'holidays', 'reminders', 'scan', 'settings', 'timetable', 'today']
+const FEATURES = [
+  'attendance',
+  'auth',
+  'campus',
+  'export',
+  'holidays',
+  'planner',
+  'reminders',
+  'scan',
+  'settings',
+  'timetable',
+  'today',
+]
 const DATA_LAYERS = ['api', 'storage', 'sync']
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**']
 
