@@ -8,7 +8,8 @@ from recognition.content.entries import Entry
 from recognition.page import Page
 from recognition.syntax.weekdays import DATE_PATTERN
 
-MIN_CLASS_COUNT = 2
+MIN_SUBJECT_COUNT = 2
+MIN_EXAM_MINUTES = 90
 MIN_CERTAIN_CONFIDENCE = 0.9
 _EXAM_PATTERN = re.compile(
     r"(?i)\bexam|date ?sheet|\bmid[ -]?(?:term|sem)|\bend[ -]?(?:term|sem)|\btest\b|assessment|sessional"
@@ -16,11 +17,25 @@ _EXAM_PATTERN = re.compile(
 
 
 def is_class_timetable(page: Page, entries: Sequence[Entry]) -> bool:
-    """Return False for too few classes, and for an exam date sheet: dated papers that each occur once."""
-    date_count = len({match[0] for line in page.lines for match in DATE_PATTERN.finditer(line.text)})
-    has_exam_word = any(_EXAM_PATTERN.search(line.text) for line in page.lines)
-    has_repeats = len({entry.subject for entry in entries}) < 0.8 * len(entries)
-    return len(entries) >= MIN_CLASS_COUNT and not (has_exam_word and date_count >= 2 and not has_repeats)
+    """Return False for tables that also set text against days and times: opening hours, menus and date sheets."""
+    page_text = "\n".join(line.text for line in page.lines)
+    label_count = len({entry.label for entry in entries})
+    is_menu = "breakfast" in page_text.lower() and "dinner" in page_text.lower()
+    return label_count >= MIN_SUBJECT_COUNT and not is_menu and not _is_date_sheet(page_text, entries, label_count)
+
+
+def _is_date_sheet(page_text: str, entries: Sequence[Entry], label_count: int) -> bool:
+    """Return whether dated papers each occur once, under an exam's title or in one or two long sittings a day."""
+    date_count = len({match[0] for match in DATE_PATTERN.finditer(page_text)})
+    sittings = {entry.cell.time for entry in entries}
+    has_exam_sittings = len(sittings) <= 2 and all(
+        time and time.end - time.start >= MIN_EXAM_MINUTES for time in sittings
+    )
+    return (
+        date_count >= 2
+        and label_count >= 0.8 * len(entries)
+        and (has_exam_sittings or bool(_EXAM_PATTERN.search(page_text)))
+    )
 
 
 def flag_low_confidence(entries: Sequence[Entry]) -> list[bool]:

@@ -20,6 +20,7 @@ _SLOT_NOTATION_PATTERN = re.compile(
 )
 _LEADING_NUMBER_PATTERN = re.compile(r"^\d{1,2}[.)]?\s*(?=[A-Za-z&]{3}[^\d]*$)")
 _LINE_LABEL_PATTERN = re.compile(r"^([A-F]|[A-Z][1-9]) ?[:-] ?(?=[A-Za-z]{2})", re.MULTILINE)
+_WRAPPED_NUMBER_PATTERN = re.compile(r"^([A-Z]{2,5})\n(\d{3,4}[A-Z]?)(?=[\s-]+(?:\d|\w{5}|L[Ee][Cc]))")
 MIN_BOILERPLATE_SIMILARITY = 80
 _LAB_SLOT_TYPES = ("LO", "ELA")
 _MIN_CODE_COUNT = 2
@@ -28,6 +29,7 @@ _MIN_CODE_COUNT = 2
 def clean_cells(cells: Sequence[Cell]) -> list[Cell]:
     cells = drop_breaks(_rewrite_slot_notation(cells))
     texts = _remove_leading_numbers(_remove_class_name(_remove_common_first_line([cell.text for cell in cells])))
+    texts = _join_wrapped_course_numbers(texts)
     codes = {code for text in texts for code in re.findall(CODE, text)}
     return [
         replace(cell, text=_mark_groups(_correct_group_digits(_join_wrapped_codes(text, codes))))
@@ -45,6 +47,13 @@ def _rewrite_slot_notation(cells: Sequence[Cell]) -> Sequence[Cell]:
         replace(cell, text=f"{match['code']}{' Lab' * (match['type'] in _LAB_SLOT_TYPES)}\nRoom: {match['room']}")
         for cell, match in matches
     ]
+
+
+def _join_wrapped_course_numbers(texts: list[str]) -> list[str]:
+    """Join "ECON" with "1110" on the next line, if more text follows and each such number has one department."""
+    pairs = {match.groups() for text in texts if (match := _WRAPPED_NUMBER_PATTERN.match(text))}
+    is_one_to_one = len(pairs) == len({number for _, number in pairs}) >= 3
+    return [_WRAPPED_NUMBER_PATTERN.sub(r"\1 \2", text) for text in texts] if is_one_to_one else texts
 
 
 def _join_wrapped_codes(text: str, codes: set[str]) -> str:

@@ -41,11 +41,11 @@ def _find_edges_between(
     if body_rules:
         boundary = min(body_rules, key=lambda position: abs(position - gap.center))
     else:
-        boundary = _find_gutter(page, gap, axis, body_span)
+        boundary = find_gutter(page, gap, axis, body_span)
     return boundary, boundary
 
 
-def _find_gutter(page: Page, gap: Span, axis: Axis, body_span: Span) -> float:
+def find_gutter(page: Page, gap: Span, axis: Axis, body_span: Span) -> float:
     """Return the position nearest the middle of `gap` in its widest strip without text."""
     spans = [
         line.box.get_span(axis)

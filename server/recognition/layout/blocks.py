@@ -4,12 +4,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import pairwise
 
-from recognition.geometry import Axis, Box, Span
+from recognition.geometry import Axis, Box, Span, group_aligned
 from recognition.layout.day_axis import DayAxis, DayBand
 from recognition.layout.fills import find_fill_span, measure_background
 from recognition.layout.time_axis import TimeAxis
 from recognition.page import Page, TextLine, enclose_lines, group_by_cell, join_text
 from recognition.syntax.times import extract_time_range
+from recognition.syntax.words import has_academic_word
 from recognition.vision.arrays import FloatArray
 
 MIN_RULED_BOUNDARY_RATIO = 0.5
@@ -36,7 +37,7 @@ def find_blocks(page: Page, lines: Sequence[TextLine], days: DayAxis, times: Tim
         is_bounded = is_ruled and (
             times is None or times.span.expand(times.margin).measure_overlap(cell_span) > 0.8 * cell_span.length
         )
-        for band, band_lines in _assign_days(cell_lines, days):
+        for band, band_lines in _assign_days(cell_lines, cell, days):
             day_span = cell.get_span(days.axis).intersect(band.span)
             clusters = _split_clusters(band_lines, axis, times, page.text_height)
             if is_bounded and not _lacks_rules(clusters, cell_span, axis, times, page.text_height):
@@ -71,7 +72,16 @@ def _is_ruled(page: Page, axis: Axis, times: TimeAxis, perpendicular_span: Span)
     return bool(ruled_count >= MIN_RULED_BOUNDARY_RATIO * len(boundaries))
 
 
-def _assign_days(lines: list[TextLine], days: DayAxis) -> list[tuple[DayBand, list[TextLine]]]:
+def _assign_days(lines: list[TextLine], cell: Box, days: DayAxis) -> list[tuple[DayBand, list[TextLine]]]:
+    """Return the lines of each day. A subject in the middle of a cell that spans several days is on all of them."""
+    cell_span, text_span = cell.get_span(days.axis), enclose_lines(lines).get_span(days.axis)
+    covered_bands = [band for band in days.bands if cell_span.measure_overlap(band.span) > 0.8 * band.span.length]
+    is_centered = abs(text_span.center - cell_span.center) < 0.08 * cell_span.length
+    is_one_phrase = len(group_aligned(lines, lambda line: line.box.get_span(days.axis))) == 1 and has_academic_word(
+        join_text(lines)
+    )
+    if 1 < len(covered_bands) < len(days.bands) and is_centered and is_one_phrase:
+        return [(band, lines) for band in covered_bands]
     return [
         (band, band_lines)
         for band in days.bands

@@ -15,6 +15,7 @@ from recognition.page import Page, enclose_lines
 class DayBand:
     weekday: int
     span: Span
+    heading_span: Span
 
 
 @dataclass(frozen=True)
@@ -25,6 +26,8 @@ class DayAxis:
     bands: tuple[DayBand, ...]
     heading_box: Box
     is_uncertain: bool
+    # The time headings of these days lie on `axis` between this position and the first day.
+    header_start: float = 0
 
     @property
     def span(self) -> Span:
@@ -42,7 +45,7 @@ def _create_day_axis(page: Page, headings: Sequence[DayHeading], axis: Axis) -> 
     body_span = Span(heading_span.start, heading_span.end + 15 * page.text_height)
     spans = calculate_bands(page, [heading.line for heading in headings], axis, body_span)
     bands = tuple(
-        DayBand(heading.weekday, span)
+        DayBand(heading.weekday, span, heading.line.box.get_span(axis))
         for heading, span in zip(headings, _close_gaps(spans, page.text_height), strict=True)
     )
     return DayAxis(axis, bands, heading_box, is_uncertain=any(heading.is_day_order for heading in headings))

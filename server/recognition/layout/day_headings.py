@@ -1,5 +1,6 @@
 """Finds the rows and columns of weekday headings."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import pairwise
@@ -9,6 +10,7 @@ from rapidfuzz import fuzz
 
 from recognition.geometry import Axis, Box, Span, group_aligned
 from recognition.page import Page, TextLine, enclose_lines, group_by_cell, join_text
+from recognition.syntax.times import parse_period_number
 from recognition.syntax.weekdays import WEEKDAY_NAMES, parse_day_order, parse_weekday_initial, parse_weekday_label
 
 MIN_INITIAL_COUNT = 4
@@ -29,7 +31,9 @@ def find_day_heading_runs(page: Page, axis: Axis) -> list[list[DayHeading]]:
     lines = [*page.lines, *_join_stacked_letters(page)]
     named_headings = [DayHeading(weekday, line) for line in lines if (weekday := parse_weekday_label(line.text))]
     numbered_headings = [DayHeading(number, line, True) for line in lines if (number := parse_day_order(line.text))]
-    runs = _split_runs(named_headings + _find_initials(lines, axis), axis) or _split_runs(numbered_headings, axis)
+    runs = _split_runs(named_headings + _find_initials(lines, axis), axis) or _split_runs(
+        numbered_headings or _find_day_order_column(lines), axis
+    )
     return [_restore_skipped_days(page, _add_misread_ends(page, run, axis), axis) for run in runs]
 
 
@@ -52,6 +56,18 @@ def _find_initials(lines: Sequence[TextLine], axis: Axis) -> list[DayHeading]:
             if len(initials) >= 2 and len(initials) + name_count == len(group) >= MIN_INITIAL_COUNT:
                 headings += initials
     return headings
+
+
+def _find_day_order_column(lines: Sequence[TextLine]) -> list[DayHeading]:
+    """Return the bare numbers that stand in a column headed "Day" or "Day order"."""
+    corners = [line for line in lines if re.match(r"(?i)day(?! ?[/&])\b", line.text)]
+    return [
+        DayHeading(number, line, is_day_order=True)
+        for line in lines
+        if (number := parse_period_number(line.text))
+        and number <= 7
+        and any(corner.box.x.is_aligned_with(line.box.x) and corner.box.y.end < line.box.y.center for corner in corners)
+    ]
 
 
 def _split_runs(headings: Sequence[DayHeading], axis: Axis) -> list[list[DayHeading]]:

@@ -1,12 +1,36 @@
 """Proposes the interpretations of a page."""
 
+import math
+from dataclasses import replace
+from itertools import pairwise
+
+from recognition.geometry import Axis, Span, group_aligned
+from recognition.layout.bands import find_gutter
 from recognition.layout.cells import Layout
 from recognition.layout.day_axis import find_day_axes
 from recognition.layout.grid import detect_grid_layout
 from recognition.layout.lists import detect_list_layout
-from recognition.page import Page
+from recognition.page import Page, enclose_lines
+from recognition.syntax.weekdays import parse_weekday_label
 
 
 def detect_layouts(page: Page) -> list[Layout]:
-    """Return one grid for each run of weekday headings, then the page as a list."""
-    return [*(detect_grid_layout(page, days) for days in find_day_axes(page)), detect_list_layout(page)]
+    """Return a grid for each run of weekday headings, the page as one list, and the page as lists side by side."""
+    grids = [detect_grid_layout(page, days) for days in find_day_axes(page)]
+    panel_cells = tuple(cell for panel in _split_panels(page) for cell in detect_list_layout(panel).cells)
+    return [*grids, detect_list_layout(page), Layout(panel_cells, ())]
+
+
+def _split_panels(page: Page) -> list[Page]:
+    """Split a page whose weekdays head panels in several rows and columns into those columns."""
+    day_lines = [line for line in page.lines if len(line.text) > 2 and parse_weekday_label(line.text)]
+    columns = group_aligned(day_lines, lambda line: line.box.x)
+    if len(columns) < 2 or len(columns[0]) < 2:
+        return []
+    body_span = Span(enclose_lines(day_lines).y.start, math.inf)
+    gaps = [Span(earlier[0].box.x.center, later[0].box.x.center) for earlier, later in pairwise(columns)]
+    edges = [0, *(find_gutter(page, gap, Axis.X, body_span) for gap in gaps), math.inf]
+    return [
+        replace(page, lines=tuple(line for line in page.lines if start <= line.box.x.center < end))
+        for start, end in pairwise(edges)
+    ]

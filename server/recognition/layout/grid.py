@@ -1,42 +1,63 @@
 """Interprets a page as a grid with weekdays along one axis and times along the other."""
 
+import math
 import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
-from itertools import pairwise
 
-from recognition.geometry import Box, Span, enclose_boxes
+from recognition.geometry import Axis, Box, Span, enclose_boxes
 from recognition.layout.blocks import Block, find_blocks
+from recognition.layout.cell_text import format_cell_text
 from recognition.layout.cells import PARAGRAPH_BREAK, Cell, Layout
 from recognition.layout.day_axis import DayAxis
 from recognition.layout.placement import place_block
+from recognition.layout.sections import split_sections
 from recognition.layout.time_axis import TimeAxis, parse_time_axis
-from recognition.page import Page, TextLine, merge_rows
+from recognition.page import Page, TextLine, join_text
+from recognition.syntax.patterns import CODE
+from recognition.syntax.words import has_academic_word
 
 MIN_CHARACTER_CONFIDENCE = 0.95
-LARGE_PRINT_RATIO = 1.6
 _ROW_GROUP_PATTERN = re.compile(r"(?:(?:group|gr|batch|sec(?:tion)?)[ .-]*)?([A-H]\d?|G ?-?\d)", re.IGNORECASE)
 
 
 def detect_grid_layout(page: Page, days: DayAxis) -> Layout:
+    cells = [cell for section in split_sections(page, days) for cell in _read_section(page, section)]
+    outside_lines = [line for line in page.lines if not any(cell.box.contains_center(line.box) for cell in cells)]
+    return Layout(tuple(cells), tuple(outside_lines))
+
+
+def _read_section(page: Page, days: DayAxis) -> list[Cell]:
     times = parse_time_axis(page, days)
     time_axis = days.axis.perpendicular
     heading_end = days.heading_box.get_span(time_axis).end
-    day_lines = [
+    time_span = times.span if times else Span(heading_end, math.inf)
+    if times and times.is_continuous and time_axis is Axis.Y:
+        # A scrolled calendar shows blocks above its first visible heading.
+        time_span = Span(max(heading_end, time_span.start - times.periods[0].span.length), time_span.end)
+    day_lines = [line for line in page.lines if days.span.contains(line.box.get_span(days.axis).center)]
+    body_lines = [line for line in day_lines if time_span.contains(line.box.get_span(time_axis).center)]
+    stub_lines = [line for line in day_lines if heading_end < line.box.get_span(time_axis).center < time_span.start]
+    blocks = find_blocks(page, [line for line in body_lines if not _is_stray_mark(line)], days, times)
+    cells = _merge_subcells(
+        [cell for block in blocks if (cell := _create_cell(block, days, times, stub_lines, page.text_height))]
+    )
+    return [_add_row_course(page, cell, days) for cell in cells] if times is None and days.axis is Axis.X else cells
+
+
+def _add_row_course(page: Page, cell: Cell, days: DayAxis) -> Cell:
+    """Take the subject from the start of the row, in a table with a row for each course and times in its cells."""
+    row_lines = [
         line
         for line in page.lines
-        if days.span.contains(line.box.get_span(days.axis).center) and line.box.get_span(time_axis).center > heading_end
+        if line.box.x.center < days.span.start
+        and line.cell.y.contains(cell.box.y.center)
+        and line.cell.y.length < 2 * cell.box.y.length
     ]
-    time_span = times.span if times else Span(heading_end, float("inf"))
-    if times and times.is_continuous:
-        time_span = Span(time_span.start - times.periods[0].span.length * (time_axis.value == "y"), time_span.end)
-    body_lines = [line for line in day_lines if time_span.contains(line.box.get_span(time_axis).center)]
-    stub_lines = [line for line in day_lines if line.box.get_span(time_axis).center < time_span.start]
-    blocks = find_blocks(page, [line for line in body_lines if not _is_stray_mark(line)], days, times)
-    cells = [cell for block in blocks if (cell := _create_cell(block, days, times, stub_lines, page.text_height))]
-    outside_lines = tuple(line for line in page.lines if line not in body_lines)
-    return Layout(tuple(_merge_subcells(cells)), outside_lines)
+    text = join_text(row_lines)
+    is_course = bool(re.search(CODE, text)) or has_academic_word(text)
+    return replace(cell, text=text + PARAGRAPH_BREAK + cell.text, is_single_class=True) if is_course else cell
 
 
 def _is_stray_mark(line: TextLine) -> bool:
@@ -49,7 +70,7 @@ def _create_cell(
     block: Block, days: DayAxis, times: TimeAxis | None, stub_lines: Sequence[TextLine], text_height: float
 ) -> Cell | None:
     subrow_label = _find_subrow_label(block, days, stub_lines)
-    placement = place_block(block, _join_rows(block.lines, text_height), times, subrow_label, text_height)
+    placement = place_block(block, format_cell_text(block.lines, text_height), times, subrow_label, text_height)
     if placement is None:
         return None
     group_match = _ROW_GROUP_PATTERN.fullmatch(subrow_label)
@@ -63,18 +84,6 @@ def _create_cell(
         confidence=min(line.confidence for line in block.lines),
         is_placement_uncertain=placement.is_uncertain or days.is_uncertain,
     )
-
-
-def _join_rows(lines: Sequence[TextLine], text_height: float) -> str:
-    """Return the text in reading order, except that print much larger than the rest leads, as the subject."""
-    *smaller_lines, largest_line = sorted(lines, key=lambda line: line.box.y.length)
-    if smaller_lines and largest_line.box.y.length > LARGE_PRINT_RATIO * smaller_lines[-1].box.y.length:
-        return largest_line.text + PARAGRAPH_BREAK + _join_rows(smaller_lines, text_height)
-    rows = merge_rows(lines)
-    text = rows[0].text
-    for previous, row in pairwise(rows):
-        text += (PARAGRAPH_BREAK if row.box.y.start - previous.box.y.end > 0.8 * text_height else "\n") + row.text
-    return text
 
 
 def _find_subrow_label(block: Block, days: DayAxis, stub_lines: Sequence[TextLine]) -> str:

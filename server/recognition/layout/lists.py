@@ -2,31 +2,22 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
-from itertools import pairwise
+from dataclasses import replace
 
-from recognition.geometry import Span, group_aligned
+from recognition.geometry import group_aligned
 from recognition.layout.cells import PARAGRAPH_BREAK, Cell, Layout
 from recognition.layout.list_columns import find_list_columns
+from recognition.layout.list_records import Anchor, find_anchors, find_record_spans
 from recognition.page import Page, TextLine, enclose_lines
-from recognition.syntax.times import TimeRange, extract_time_range, find_times
 from recognition.syntax.weekdays import DATE_PATTERN, extract_day_code, parse_weekday_label
 
 MIN_RECORD_COUNT = 2
+MAX_COURSE_ROW_TEXT_HEIGHTS = 6
 _COURSE_TITLE_PATTERN = re.compile(r"[A-Z]{2,9} ?-?\d{2,5}[A-Z]{0,2}(?:$| ?[-:] ?[A-Z]| [A-Z][a-z])")
 
 
-@dataclass(frozen=True)
-class _Anchor:
-    """A time range. `line` covers its `source_lines` and holds the rest of their text."""
-
-    time: TimeRange
-    line: TextLine
-    source_lines: tuple[TextLine, ...]
-
-
 def detect_list_layout(page: Page) -> Layout:
-    rows = group_aligned(_find_anchors(page), lambda anchor: anchor.line.box.y)
+    rows = group_aligned(find_anchors(page), lambda anchor: anchor.line.box.y)
     # Several ranges in one row are the headings or the cells of a grid.
     if len(rows) < MIN_RECORD_COUNT or sum(map(len, rows)) > 1.5 * len(rows):
         return Layout((), page.lines)
@@ -36,10 +27,16 @@ def detect_list_layout(page: Page) -> Layout:
     other_lines = [line for line in page.lines if line not in anchor_lines and line not in columns.heading_lines]
     day_headings = _find_day_headings(page)
     cells: list[Cell] = []
-    for anchor, span in zip(anchors, _find_record_spans(page, anchors), strict=True):
+    for anchor, span in zip(anchors, find_record_spans(page, anchors), strict=True):
         lines = [anchor.line, *(line for line in other_lines if span.contains(line.box.y.center))]
         box, confidence = enclose_lines(lines), min(line.confidence for line in lines)
         weekdays, lines = _extract_weekdays(anchor, lines)
+        if weekdays:
+            lines += [
+                line
+                for line in other_lines
+                if not span.contains(line.box.y.center) and _spans_meetings(line, anchor, page.text_height)
+            ]
         text = columns.format_record(lines)
         cells += [
             Cell(weekday, anchor.time, None, text, box, confidence=confidence, is_single_class=True)
@@ -47,6 +44,16 @@ def detect_list_layout(page: Page) -> Layout:
         ]
     outside_lines = [line for line in other_lines if not any(cell.box.contains_center(line.box) for cell in cells)]
     return Layout(tuple(_inherit_courses(cells, page)), tuple(outside_lines))
+
+
+def _spans_meetings(line: TextLine, anchor: Anchor, text_height: float) -> bool:
+    """Return whether `line` is in a cell of another column that covers all the meetings of one course."""
+    is_other_column = not line.cell.x.contains(anchor.line.box.x.center) and not _is_day_code(line.text)
+    return (
+        is_other_column
+        and line.cell.y.contains(anchor.line.box.y.center)
+        and line.cell.y.length < MAX_COURSE_ROW_TEXT_HEIGHTS * text_height
+    )
 
 
 def _find_day_headings(page: Page) -> list[TextLine]:
@@ -72,65 +79,7 @@ def _inherit_courses(cells: Sequence[Cell], page: Page) -> list[Cell]:
     return completed_cells
 
 
-def _find_anchors(page: Page) -> list[_Anchor]:
-    anchors: list[_Anchor] = []
-    used_lines: set[TextLine] = set()
-    timed_lines = [line for line in page.lines if find_times(line.text)]
-    for line in [
-        row_line
-        for row in group_aligned(timed_lines, lambda line: line.box.y)
-        for row_line in sorted(row, key=lambda line: line.box.x.start)
-    ]:
-        if line in used_lines:
-            continue
-        continuations = [
-            other for other in timed_lines if other not in used_lines and _can_continue(line, other, page.text_height)
-        ]
-        for source_lines in [(line,), *((line, other) for other in continuations)]:
-            time, text = extract_time_range(" ".join(source.text for source in source_lines))
-            if time:
-                anchors.append(
-                    _Anchor(time, replace(line, text=text.strip(), box=enclose_lines(source_lines)), source_lines)
-                )
-                used_lines.update(source_lines)
-                break
-    return anchors
-
-
-def _can_continue(line: TextLine, other: TextLine, text_height: float) -> bool:
-    """Return whether `other` may hold the end of a range that starts in `line`: to its right, or just below."""
-    is_beside = line.box.y.is_aligned_with(other.box.y) and other.box.x.start > line.box.x.start
-    is_below = (
-        line.box.x.is_aligned_with(other.box.x) and 0.5 < (other.box.y.center - line.box.y.center) / text_height < 2.5
-    )
-    return len(find_times(other.text)) == 1 and (is_beside or is_below)
-
-
-def _find_record_spans(page: Page, anchors: Sequence[_Anchor]) -> list[Span]:
-    """Return the vertical extent of each anchor's record: between rules, or else between the widest gaps."""
-    spans = [anchor.line.box.y for anchor in anchors]
-    boundaries = [_find_widest_gap(page, Span(earlier.center, later.center)) for earlier, later in pairwise(spans)]
-    reach_above = min(span.start - boundary for span, boundary in zip(spans[1:], boundaries, strict=True))
-    reach_below = max(boundary - span.end for span, boundary in zip(spans, boundaries, strict=False))
-    edges = [spans[0].start - reach_above, *boundaries, spans[-1].end + reach_below]
-    records = []
-    for anchor, (start, end) in zip(anchors, pairwise(edges), strict=True):
-        cell = anchor.line.cell.y
-        is_own_cell = sum(cell.contains(span.center) for span in spans) == 1 and cell.length < 10 * page.text_height
-        records.append(cell if is_own_cell else Span(start, end).intersect(cell))
-    return records
-
-
-def _find_widest_gap(page: Page, span: Span) -> float:
-    rows = group_aligned(
-        (line for line in page.lines if span.expand(page.text_height).contains(line.box.y.center)),
-        lambda line: line.box.y,
-    )
-    gaps = [Span(enclose_lines(upper).y.end, enclose_lines(lower).y.start) for upper, lower in pairwise(rows)]
-    return max((gap for gap in gaps if span.contains(gap.center)), key=lambda gap: gap.length, default=span).center
-
-
-def _extract_weekdays(anchor: _Anchor, lines: list[TextLine]) -> tuple[tuple[int, ...], list[TextLine]]:
+def _extract_weekdays(anchor: Anchor, lines: list[TextLine]) -> tuple[tuple[int, ...], list[TextLine]]:
     """Return the weekdays that the record itself names, and its other lines."""
     weekdays, text = extract_day_code(anchor.line.text)
     if weekdays:
@@ -153,7 +102,7 @@ def _is_day_code(text: str) -> bool:
     return bool(weekdays) and remaining_text.lower().strip(" :,-") in ("", "day", "days")
 
 
-def _find_heading_weekday(anchor: _Anchor, day_headings: Sequence[TextLine], text_height: float) -> tuple[int, ...]:
+def _find_heading_weekday(anchor: Anchor, day_headings: Sequence[TextLine], text_height: float) -> tuple[int, ...]:
     """Return the weekday of the merged cell beside the anchor, or else of the nearest heading above it."""
     box = anchor.line.box
     beside = [

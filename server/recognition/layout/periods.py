@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from itertools import pairwise
 from statistics import median_high
 
-from recognition.geometry import Span
+from recognition.geometry import Span, enclose_spans
 from recognition.page import TextLine
 from recognition.syntax.times import TimeRange, find_times, resolve_ranges
 
@@ -47,6 +47,8 @@ def repair_periods(periods: Sequence[Period], text_height: float) -> list[Period
         if index in trusted_indexes:
             repaired.append(period)
             continue
+        if _is_detached(period, [periods[trusted_index] for trusted_index in trusted_indexes]):
+            continue
         earliest = repaired[-1].time.end if repaired and repaired[-1].time else None
         latest = next((times[later_index].start for later_index in trusted_indexes if later_index > index), None)
         repaired.append(replace(period, time=_repair_time(time, earliest, latest, duration), is_inferred=True))
@@ -70,6 +72,12 @@ def _find_consistent_indexes(times: Sequence[TimeRange]) -> list[int]:
             ]
             chains.append(max(candidates, key=score_chain))
     return max(chains, key=score_chain)
+
+
+def _is_detached(period: Period, trusted_periods: Sequence[Period]) -> bool:
+    """Return whether `period` lies well outside the grid, where a date or a number only resembles a time."""
+    grid_span = enclose_spans(trusted.span for trusted in trusted_periods)
+    return -grid_span.measure_overlap(period.span) > 1.5 * grid_span.length / len(trusted_periods)
 
 
 def _is_valid(time: TimeRange) -> bool:

@@ -1,8 +1,10 @@
 """Gives a block its time, from its own text or from its position on the time axis."""
 
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
 from recognition.layout.blocks import Block
+from recognition.layout.periods import Period
 from recognition.layout.time_axis import TimeAxis
 from recognition.syntax.times import NOON, TimeRange, extract_start_time, extract_time_range
 
@@ -56,8 +58,11 @@ def _place_by_position(
 ) -> Placement | None:
     if times.is_continuous and block.is_bounded:
         start, end = (_read_scale(times, edge, text_height) for edge in (block.time_span.start, block.time_span.end))
-        return Placement(TimeRange(start, end), None, text)
-    periods = times.select_periods(block.time_span)
+        return Placement(
+            TimeRange(start, end), None, text, is_uncertain=start < times.interpolate_time(times.span.start)
+        )
+    straddled_periods = [] if block.is_bounded or times.is_continuous else _find_straddled_periods(block, times)
+    periods = straddled_periods or times.select_periods(block.time_span)
     if not periods:
         return None
     first, last = periods[0], periods[-1]
@@ -65,8 +70,16 @@ def _place_by_position(
         return Placement(None, first.number, text, is_uncertain=True)
     if subrow_label.lower().startswith(("lab", "prac")) and first.alternate_time and last.alternate_time:
         return Placement(TimeRange(first.alternate_time.start, last.alternate_time.end), None, text)
-    is_uncertain = first.is_inferred or last.is_inferred or times.is_continuous
+    is_uncertain = first.is_inferred or last.is_inferred or times.is_continuous or bool(straddled_periods)
     return Placement(TimeRange(first.time.start, last.time.end), None, text, is_uncertain)
+
+
+def _find_straddled_periods(block: Block, times: TimeAxis) -> list[Period]:
+    """Return the two periods on whose boundary the text is centred, as it is in a merged cell without rules."""
+    for earlier, later in pairwise(times.periods):
+        if abs(block.time_span.center - earlier.span.end) < 0.15 * min(earlier.span.length, later.span.length):
+            return [earlier, later]
+    return []
 
 
 def _read_scale(times: TimeAxis, position: float, text_height: float) -> int:

@@ -3,18 +3,17 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from itertools import pairwise
-from statistics import median
 
 import numpy as np
 
-from recognition.geometry import Axis, Span, enclose_spans
+from recognition.geometry import Span, enclose_spans
 from recognition.layout.bands import calculate_bands
 from recognition.layout.day_axis import DayAxis
 from recognition.layout.periods import Period, read_period_times, repair_periods
+from recognition.layout.scales import has_drawn_blocks, read_scale_periods
 from recognition.layout.time_headings import find_numbered_headings, find_time_headings
 from recognition.page import Page, TextLine, merge_rows
-from recognition.syntax.times import TimeRange, find_times, parse_period_number, resolve_ranges, resolve_times
+from recognition.syntax.times import TimeRange, find_times, parse_period_number, resolve_ranges
 
 MIN_FIRST_HOUR = 6
 _PERIOD_KEY_PATTERN = re.compile(r"(.{1,14}?)[ :=(-]+(?=\d{1,2}[:.]\d\d|\d{1,2} ?[ap]m)", re.IGNORECASE)
@@ -71,72 +70,11 @@ def parse_time_axis(page: Page, days: DayAxis) -> TimeAxis | None:
 
 
 def _create_scale(page: Page, days: DayAxis, headings: Sequence[TextLine]) -> TimeAxis | None:
-    """Create an axis from headings that give only a start time."""
-    times = resolve_times([find_times(heading.text)[0] for heading in headings])
-    positions = _find_tick_positions(page, days, headings)
-    ticks = _smooth_ticks(_select_ascending_ticks(list(zip(positions, times, strict=True))), page.text_height)
-    if len(ticks) < 2:
+    if len(headings) < 2:
         return None
-    periods = [Period(Span(start, end), TimeRange(first, last)) for (start, first), (end, last) in pairwise(ticks)]
-    position, time = ticks[-1]
-    length = median(period.span.length for period in periods)
-    duration = round(median(later - earlier for (_, earlier), (_, later) in pairwise(ticks)))
-    return TimeAxis((*periods, Period(Span(position, position + length), TimeRange(time, time + duration))), True)
-
-
-def _find_tick_positions(page: Page, days: DayAxis, headings: Sequence[TextLine]) -> list[float]:
-    """Return where each heading's time begins: at the start of its cell, or at the grid line beside it."""
-    axis = days.axis.perpendicular
-    spans = [heading.box.get_span(axis) for heading in headings]
-    if len(spans) < 2:
-        return [span.center for span in spans]
-    pitch = median(later.center - earlier.center for earlier, later in pairwise(spans))
-    cells = [heading.cell.get_span(axis) for heading in headings]
-    if median(cell.length for cell in cells) < 1.2 * pitch:
-        offsets = [
-            cell.start - span.center if cell.length < 2.2 * pitch else None
-            for cell, span in zip(cells, spans, strict=True)
-        ]
-    else:
-        rules = page.rules.find_positions(axis, days.span, min_coverage=0.3)
-        offsets = [_find_rule_offset(rules, span, pitch) for span in spans]
-    known_offsets = [offset for offset in offsets if offset is not None]
-    if 3 * len(known_offsets) < len(offsets):
-        return [span.center - (pitch / 2 if axis is Axis.X else 0) for span in spans]
-    usual_offset = median(known_offsets)
-    tolerance = 0.25 * page.text_height if axis is Axis.Y else pitch
-    return [
-        span.center + (offset if offset is not None and abs(offset - usual_offset) < tolerance else usual_offset)
-        for span, offset in zip(spans, offsets, strict=True)
-    ]
-
-
-def _find_rule_offset(rules: Sequence[float], heading_span: Span, pitch: float) -> float | None:
-    offsets = [rule - heading_span.center for rule in rules]
-    return min((offset for offset in offsets if -0.7 * pitch < offset < 0.3 * pitch), key=abs, default=None)
-
-
-def _select_ascending_ticks(ticks: list[tuple[float, int]]) -> list[tuple[float, int]]:
-    """Return the longest subsequence whose positions and times both ascend, which leaves out misread headings."""
-    chains: list[list[tuple[float, int]]] = []
-    for position, time in ticks:
-        earlier_chains = [chain for chain in chains if chain[-1][0] < position and chain[-1][1] < time]
-        chains.append([*max(earlier_chains, key=len, default=[]), (position, time)])
-    return max(chains, key=len, default=[])
-
-
-def _smooth_ticks(ticks: list[tuple[float, int]], text_height: float) -> list[tuple[float, int]]:
-    """Move the ticks of an even scale onto their regression line. Those of an uneven scale stay."""
-    if len(ticks) < 4:
-        return ticks
-    positions, times = np.array(ticks).T
-    fitted_positions = np.polyval(np.polyfit(times, positions, 1), times)
-    is_even = np.abs(fitted_positions - positions).max() < 0.3 * text_height
-    return (
-        [(float(position), time) for position, (_, time) in zip(fitted_positions, ticks, strict=True)]
-        if is_even
-        else ticks
-    )
+    is_drawn = has_drawn_blocks(page, days, headings)
+    periods = read_scale_periods(page, days, headings, is_drawn=is_drawn)
+    return TimeAxis(tuple(periods), is_continuous=is_drawn) if periods else None
 
 
 def _create_numbered_axis(page: Page, days: DayAxis, headings: Sequence[TextLine]) -> TimeAxis:

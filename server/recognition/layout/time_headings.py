@@ -49,7 +49,7 @@ def _select_header_lines(page: Page, days: DayAxis) -> list[TextLine]:
     return [
         line
         for line in page.lines
-        if line.box.get_span(days.axis).center < days.span.start
+        if days.header_start < line.box.get_span(days.axis).center < days.span.start
         and not _TIME_ZONE_PATTERN.search(line.text)
         and line.box.get_span(axis).center > days.heading_box.get_span(axis).end - 0.2 * page.text_height
     ]

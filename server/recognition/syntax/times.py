@@ -16,7 +16,7 @@ MAX_CLASS_MINUTES = 9 * 60
 _TIME_PATTERN = re.compile(
     r"(?:(?<!\d)|(?<=[:.]\d\d))(?P<hour>2[0-3]|[01]?\d)"
     r"(?:(?: ?[:.;] ?|[,h)])(?P<minute>[0-5]\d)(?::00)?|(?P<compact_minute>[0-5][05])(?!\d)|(?!\d))"
-    r"(?:[ .]?(?P<meridiem>[ap]\.? ?m\.?(?![a-su-z])|[ap]\b|noon|nn?\b))?",
+    r"(?:[ .]?(?P<meridiem>[apf]\.? ?m\.?(?![a-su-z])|[ap]\b|noon|nn?\b))?",
     re.IGNORECASE,
 )
 _RANGE_SEPARATOR_PATTERN = re.compile(r"[ .]*(?:-+|to|t0|till|until)[ .]*", re.IGNORECASE)
@@ -25,6 +25,7 @@ _PERIOD_NUMBER_PATTERN = re.compile(
     r"(?:(?:period|hour|lecture|lect?|slot|session|p|l|h)[ .-]*)?(\d{1,2}|[ivx]+)[ .]*(?:st|nd|rd|th)?"
     r"(?: ?(?:period|hour|hr|lecture))?"
 )
+_COMPACT_TIMES_PATTERN = re.compile(r"(?:(?:0[6-9]|1\d)[0-5][05] ?){1,2}")
 _ORDINALS = ("first", "second", "third", "fourth", "fifth", "sixth", "seventh", "eighth", "ninth", "tenth")
 
 
@@ -52,20 +53,31 @@ class TimeRange:
 def find_times(text: str) -> list[WrittenTime]:
     """Return the times in a heading. A bare number counts only as one end of a range."""
     times = _scan_times(text)
-    explicit_times = [time for time in times if time.is_explicit]
+    is_compact = bool(_COMPACT_TIMES_PATTERN.fullmatch(text))
+    explicit_times = [time for time in times if time.is_explicit or is_compact]
     if len(explicit_times) >= 2:
         return explicit_times
     ranges = [pair for pair in pairwise(times) if _is_range(text, *pair)]
     return list(max(ranges, key=lambda pair: pair[0].is_explicit + pair[1].is_explicit, default=explicit_times))
 
 
-def extract_time_range(text: str) -> tuple[TimeRange | None, str]:
-    """Return the first time range in running text, and the text with a line break in its place."""
+def extract_time_range(text: str, *, allows_bare_hours: bool = False) -> tuple[TimeRange | None, str]:
+    """Return the first time range in running text, and the text with a line break in its place.
+
+    "9-10" counts only in brackets, or with `allows_bare_hours` at either end of `text`.
+    """
     for start, end in pairwise(_scan_times(text)):
         before, after = text[: start.start_index], text[end.end_index :]
         is_bracketed = before.rstrip().endswith("(") and after.lstrip().startswith(")")
         is_adjacent = start.is_explicit and end.is_explicit and not text[start.end_index : end.start_index].strip()
-        is_range = _is_range(text, start, end) and (start.is_explicit or end.is_explicit or is_bracketed)
+        is_at_edge = (not before or before.endswith(": ")) and after[:1] in " :" or (not after and before.endswith(" "))
+        is_marked = (
+            start.is_explicit
+            or end.is_explicit
+            or is_bracketed
+            or (allows_bare_hours and is_at_edge and end.end_index - start.start_index <= 8)
+        )
+        is_range = is_marked and _is_range(text, start, end)
         time_range = TimeRange(*resolve_times([start, end]))
         if (is_range or is_adjacent) and time_range.is_plausible:
             return time_range, f"{before.rstrip('( ')}\n{after.lstrip(') ')}"

@@ -12,7 +12,7 @@ from recognition.vision.deskew import PageTransform, deskew_image
 from recognition.vision.detection import UprightImage, detect_text_again, detect_upright_text
 from recognition.vision.ocr import OcrEngine
 from recognition.vision.reading import recognize_text
-from recognition.vision.rules import detect_rules
+from recognition.vision.rule_detection import detect_rules
 
 MIN_TEXT_REGION_COUNT = 4
 # Bounds the time that a page of running text, which is no timetable, can take.

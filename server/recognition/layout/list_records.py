@@ -1,0 +1,76 @@
+"""Finds the records of a list. Each is anchored on a time range."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from itertools import pairwise
+
+from recognition.geometry import Span, group_aligned
+from recognition.page import Page, TextLine, enclose_lines
+from recognition.syntax.times import TimeRange, extract_time_range, find_times
+
+
+@dataclass(frozen=True)
+class Anchor:
+    """A time range. `line` covers its `source_lines` and holds the rest of their text."""
+
+    time: TimeRange
+    line: TextLine
+    source_lines: tuple[TextLine, ...]
+
+
+def find_anchors(page: Page) -> list[Anchor]:
+    anchors: list[Anchor] = []
+    used_lines: set[TextLine] = set()
+    timed_lines = [line for line in page.lines if find_times(line.text)]
+    for line in [
+        row_line
+        for row in group_aligned(timed_lines, lambda line: line.box.y)
+        for row_line in sorted(row, key=lambda line: line.box.x.start)
+    ]:
+        if line in used_lines:
+            continue
+        continuations = [
+            other for other in timed_lines if other not in used_lines and _can_continue(line, other, page.text_height)
+        ]
+        for source_lines in [(line,), *((line, other) for other in continuations)]:
+            time, text = extract_time_range(" ".join(source.text for source in source_lines), allows_bare_hours=True)
+            if time:
+                anchors.append(
+                    Anchor(time, replace(line, text=text.strip(), box=enclose_lines(source_lines)), source_lines)
+                )
+                used_lines.update(source_lines)
+                break
+    return anchors
+
+
+def _can_continue(line: TextLine, other: TextLine, text_height: float) -> bool:
+    """Return whether `other` may hold the end of a range that starts in `line`: to its right, or just below."""
+    is_beside = line.box.y.is_aligned_with(other.box.y) and other.box.x.start > line.box.x.start
+    is_below = (
+        line.box.x.is_aligned_with(other.box.x) and 0.5 < (other.box.y.center - line.box.y.center) / text_height < 2.5
+    )
+    return len(find_times(other.text)) == 1 and (is_beside or is_below)
+
+
+def find_record_spans(page: Page, anchors: Sequence[Anchor]) -> list[Span]:
+    """Return the vertical extent of each anchor's record: between rules, or else between the widest gaps."""
+    spans = [anchor.line.box.y for anchor in anchors]
+    boundaries = [_find_widest_gap(page, Span(earlier.center, later.center)) for earlier, later in pairwise(spans)]
+    reach_above = min(span.start - boundary for span, boundary in zip(spans[1:], boundaries, strict=True))
+    reach_below = max(boundary - span.end for span, boundary in zip(spans, boundaries, strict=False))
+    edges = [spans[0].start - reach_above, *boundaries, spans[-1].end + reach_below]
+    records = []
+    for anchor, (start, end) in zip(anchors, pairwise(edges), strict=True):
+        cell = anchor.line.cell.y
+        is_own_cell = sum(cell.contains(span.center) for span in spans) == 1 and cell.length < 10 * page.text_height
+        records.append(cell if is_own_cell else Span(start, end).intersect(cell))
+    return records
+
+
+def _find_widest_gap(page: Page, span: Span) -> float:
+    rows = group_aligned(
+        (line for line in page.lines if span.expand(page.text_height).contains(line.box.y.center)),
+        lambda line: line.box.y,
+    )
+    gaps = [Span(enclose_lines(upper).y.end, enclose_lines(lower).y.start) for upper, lower in pairwise(rows)]
+    return max((gap for gap in gaps if span.contains(gap.center)), key=lambda gap: gap.length, default=span).center
