@@ -59,8 +59,10 @@ def request_code(email: str) -> None:
     SignInCode.objects.update_or_create(
         email=email, defaults={"code_hash": hash_code(email, code), "expires_at": timezone.now() + CODE_LIFETIME}
     )
-    # argsrepr keeps the code out of the worker's log.
-    send_sign_in_code.s(email, code).set(expires=CODE_LIFETIME.seconds, argsrepr="(redacted)").delay()
+    # argsrepr keeps the code out of the worker's log. Celery documents it, but its type stubs omit it.
+    send_sign_in_code.apply_async(  # type: ignore[call-arg]
+        (email, code), expires=CODE_LIFETIME.seconds, argsrepr="(redacted)"
+    )
 
 
 def verify_code(email: str, code: str) -> Session:
