@@ -41,10 +41,28 @@ def _is_date_sheet(page_text: str, entries: Sequence[Entry], label_count: int) -
 def flag_low_confidence(entries: Sequence[Entry]) -> list[bool]:
     """Return for each entry whether it needs review."""
     label_counts = Counter(entry.label for entry in entries)
+    clear_labels = {entry.label for entry in entries if entry.cell.confidence >= MIN_CERTAIN_CONFIDENCE}
+    # Where subjects recur, one that does not is often a misreading or a note.
     is_repetitive = 2 * len(label_counts) <= len(entries)
-    flags = []
-    for entry in entries:
-        is_corroborated = entry.is_in_legend or label_counts[entry.label] > 1
-        is_doubtful_text = not is_corroborated and (is_repetitive or entry.cell.confidence < MIN_CERTAIN_CONFIDENCE)
-        flags.append(entry.cell.is_placement_uncertain or is_doubtful_text)
-    return flags
+
+    def is_doubtful_subject(entry: Entry) -> bool:
+        is_unusual = is_repetitive and label_counts[entry.label] == 1
+        return entry.is_respelled or (not entry.is_in_legend and (is_unusual or entry.label not in clear_labels))
+
+    return [
+        entry.cell.is_placement_uncertain or is_doubtful_subject(entry) or _has_conflict(entry, entries)
+        for entry in entries
+    ]
+
+
+def _has_conflict(entry: Entry, entries: Sequence[Entry]) -> bool:
+    """Return whether another cell puts the same students elsewhere during `entry`."""
+    time = entry.cell.time
+    return time is not None and any(
+        other.cell.time is not None
+        and other.cell != entry.cell
+        and (other.cell.weekday, other.group) == (entry.cell.weekday, entry.group)
+        and other.cell.time.start < time.end
+        and time.start < other.cell.time.end
+        for other in entries
+    )

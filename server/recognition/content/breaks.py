@@ -17,7 +17,11 @@ def drop_breaks(cells: Sequence[Cell]) -> list[Cell]:
     cells_by_time: dict[TimeRange | int | None, list[Cell]] = defaultdict(list)
     for cell in sorted(cells, key=lambda cell: cell.box.x.center + cell.box.y.center):
         cells_by_time[cell.time or cell.period].append(cell)
-    break_cells = {cell for period_cells in cells_by_time.values() for cell in _find_break_pieces(period_cells)}
+    # Some institutes name every slot with one letter.
+    is_lettered = 2 * sum(len(cell.text) == 1 and cell.text not in "Xx" for cell in cells) > len(cells)
+    break_cells = {
+        cell for period_cells in cells_by_time.values() for cell in _find_break_pieces(period_cells) if not is_lettered
+    }
     return [cell for cell in cells if cell not in break_cells and _can_hold_class(cell)]
 
 

@@ -11,6 +11,7 @@ from rapidfuzz import fuzz
 from recognition.content.breaks import drop_breaks
 from recognition.layout.cells import Cell
 from recognition.syntax.patterns import CODE
+from recognition.syntax.words import has_academic_word, is_person_name
 
 # University ERPs print "slot-course-type-room" in a taken slot, and the slot's name alone in a free one.
 # Some put the slot's name third.
@@ -20,7 +21,7 @@ _SLOT_NOTATION_PATTERN = re.compile(
 )
 _LEADING_NUMBER_PATTERN = re.compile(r"^\d{1,2}[.)]?\s*(?=[A-Za-z&]{3}[^\d]*$)")
 _LINE_LABEL_PATTERN = re.compile(r"^([A-F]|[A-Z][1-9]) ?[:-] ?(?=[A-Za-z]{2})", re.MULTILINE)
-_WRAPPED_NUMBER_PATTERN = re.compile(r"^([A-Z]{2,5})\n(\d{3,4}[A-Z]?)(?=[\s-]+(?:\d|\w{5}|L[Ee][Cc]))")
+_WRAPPED_NUMBER_PATTERN = re.compile(r"^([A-Z]{2,5})\s(\d{3,4}[A-Z]?)(?=[\s-]+(?:\d|\w{5}|L[Ee][Cc]))")
 MIN_BOILERPLATE_SIMILARITY = 80
 _LAB_SLOT_TYPES = ("LO", "ELA")
 _MIN_CODE_COUNT = 2
@@ -29,7 +30,7 @@ _MIN_CODE_COUNT = 2
 def clean_cells(cells: Sequence[Cell]) -> list[Cell]:
     cells = drop_breaks(_rewrite_slot_notation(cells))
     texts = _remove_leading_numbers(_remove_class_name(_remove_common_first_line([cell.text for cell in cells])))
-    texts = _join_wrapped_course_numbers(texts)
+    texts = _join_wrapped_course_numbers(_move_leading_teachers(texts))
     codes = {code for text in texts for code in re.findall(CODE, text)}
     return [
         replace(cell, text=_mark_groups(_correct_group_digits(_join_wrapped_codes(text, codes))))
@@ -47,6 +48,18 @@ def _rewrite_slot_notation(cells: Sequence[Cell]) -> Sequence[Cell]:
         replace(cell, text=f"{match['code']}{' Lab' * (match['type'] in _LAB_SLOT_TYPES)}\nRoom: {match['room']}")
         for cell, match in matches
     ]
+
+
+def _move_leading_teachers(texts: list[str]) -> list[str]:
+    """Move a person's name from the first line to the last, if many cells have one above their subject."""
+    parts = [text.partition("\n") for text in texts]
+    moved_texts = {
+        first_line + separator + remainder: f"{remainder}\nTeacher: {first_line}"
+        for first_line, separator, remainder in parts
+        if is_person_name(first_line) and has_academic_word(remainder)
+    }
+    is_convention = sum(text in moved_texts for text in texts) > 0.4 * len(texts)
+    return [moved_texts.get(text, text) for text in texts] if is_convention else texts
 
 
 def _join_wrapped_course_numbers(texts: list[str]) -> list[str]:

@@ -29,6 +29,7 @@ class Entry:
     teacher: str | None = None
     group: str | None = None
     is_in_legend: bool = False
+    is_respelled: bool = False
 
     @property
     def label(self) -> str:

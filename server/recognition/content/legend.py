@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 
 from recognition.syntax.patterns import TITLE
-from recognition.syntax.words import is_acronym, normalize_shape
+from recognition.syntax.words import is_acronym, is_loose_acronym, normalize_shape
 
 
 @dataclass(frozen=True)
@@ -40,7 +40,11 @@ class Legend:
 
     def find_course(self, text: str) -> Course | None:
         """Return the course that lists `text`, or else the only one whose initials it is."""
-        courses = [course for course in self.courses if is_acronym(text, course.name)]
+        courses = [course for course in self.courses if is_acronym(text, course.name)] or [
+            course
+            for course in self.courses
+            if text.isupper() and not course.is_lab and is_loose_acronym(text, course.name)
+        ]
         return self.find_listed_course(text) or (courses[0] if len({course.name for course in courses}) == 1 else None)
 
     def is_same_course(self, first_text: str, second_text: str) -> bool:

@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from enum import Enum, auto
+from itertools import pairwise
 
 from recognition.content.legend import Course, Legend, Teacher
 from recognition.geometry import group_aligned
@@ -12,7 +13,10 @@ from recognition.syntax.patterns import CODE, TITLE
 from recognition.syntax.words import has_academic_word, is_abbreviation, is_initials, is_person_name
 
 _SEGMENT_SEPARATOR_PATTERN = re.compile(
-    rf"[:=()\[\]]| -+ ?(?![IV\d]+\b|[A-Z]$)|- (?![IV\d]+\b|[A-Z]$)|-(?=[A-Z]{{2,5}}$)(?![IV]+$)|(?<![A-Za-z\d])({CODE})(?![A-Za-z\d])|(?={TITLE} ?[A-Z])"
+    r"[:=()\[\]]"
+    r"|(?: -+|- |-(?=[A-Z]{2,5}$))(?! *(?:[IV\d]+\b|[A-Z]$))"  # a dash, except that of "Maths - II"
+    rf"|(?<![A-Za-z\d])({CODE})(?![A-Za-z\d])"
+    rf"|(?={TITLE} ?[A-Z])"
 )
 _KEY_PATTERN = re.compile(r"(?=(?:.*[A-Z]){2})[A-Za-z&.+]{2,6}(?:[ -]?(?:[IV]+|\d))?(?: (?i:lab))?")
 _TEACHER_HEADING_PATTERN = re.compile(r"(?i)\b(?:faculty|teacher|staff|instructor|lecturer)")
@@ -53,12 +57,20 @@ def read_legend(lines: Sequence[TextLine], text_height: float) -> Legend:
 
 
 def _join_wrapped_lines(lines: list[TextLine], text_height: float) -> list[TextLine]:
-    """Return a ruled cell of up to three rows as one line that spans the cell's height."""
-    cell = lines[0].cell
-    is_table_cell = cell.y.length < 4.5 * text_height and len(merge_rows(lines)) == len(lines) <= 3
-    if not is_table_cell or sum(":" in line.text or bool(re.search(CODE, line.text)) for line in lines) > 1:
+    """Return a ruled cell that holds one wrapped phrase as one line, which spans the cell's height."""
+    cell, rows = lines[0].cell, merge_rows(lines)
+    is_table_cell = cell.y.length < 4.5 * text_height and len(rows) == len(lines)
+    is_wrapped = all(_is_too_full(row, following) for row, following in pairwise(rows))
+    entry_count = sum(":" in line.text or bool(re.search(CODE, line.text)) for line in lines)
+    if not is_table_cell or not is_wrapped or entry_count > 1:
         return lines
     return [replace(lines[0], text=join_text(lines), box=replace(enclose_lines(lines), y=cell.y))]
+
+
+def _is_too_full(row: TextLine, following: TextLine) -> bool:
+    """Return whether the first word of `following` would not have fitted on `row`."""
+    word_width = following.box.x.length * (len(following.text.partition(" ")[0]) + 1) / len(following.text)
+    return row.box.x.length + word_width > 0.85 * row.cell.x.length
 
 
 def _split_segments(cell: TextLine, headings: Sequence[TextLine]) -> list[_Segment]:
@@ -97,26 +109,21 @@ def _classify_segment(text: str, *, is_teacher_column: bool) -> _Role | None:
 def _read_courses(segments: Sequence[_Segment]) -> list[Course]:
     """Return the courses of one row, which holds several when legends stand side by side."""
     records: list[list[_Segment]] = [[]]
-    for segment in segments:
-        roles = {earlier.role for earlier in records[-1]}
-        is_opening_role = bool(roles) and segment.role is records[-1][0].role
-        names = [earlier.text for earlier in records[-1] if earlier.role is _Role.NAME]
-        is_own_key = (
-            segment.role is _Role.KEY
-            and not re.fullmatch(CODE, segment.text)
-            and any(is_abbreviation(segment.text, name) for name in names)
-        )
-        is_second_code = bool(re.fullmatch(CODE, segment.text)) and any(
-            re.fullmatch(CODE, earlier.text) for earlier in records[-1]
-        )
-        if names and (
-            segment.role is _Role.NAME
-            or is_second_code
-            or (is_opening_role and not is_own_key and _Role.TEACHER not in roles and False)
-        ):
+    for index, segment in enumerate(segments):
+        if _starts_record(segment, records[-1], segments[index + 1 :]):
             records.append([])
         records[-1].append(segment)
     return [course for record in records if (course := _create_course(record))]
+
+
+def _starts_record(segment: _Segment, record: Sequence[_Segment], following: Sequence[_Segment]) -> bool:
+    name = next((earlier.text for earlier in record if earlier.role is _Role.NAME), None)
+    if name is None or segment.role is not _Role.KEY:
+        return name is not None and segment.role is _Role.NAME
+    if re.fullmatch(CODE, segment.text):
+        return any(re.fullmatch(CODE, earlier.text) for earlier in record)
+    next_name = following[0].text if following and following[0].role is _Role.NAME else ""
+    return record[0].role is _Role.KEY and is_abbreviation(segment.text, next_name)
 
 
 def _create_course(record: Sequence[_Segment]) -> Course | None:
@@ -136,16 +143,11 @@ def _read_teachers(segments: Sequence[_Segment]) -> list[Teacher]:
     teachers = []
     for index, segment in enumerate(segments):
         if segment.role is _Role.TEACHER:
-            neighbours = [other.text for other in segments[max(0, index - 1) : index + 2] if is_initials(other.text)]
-            name_letters = set(segment.text.upper())
-            teachers.append(
-                Teacher(
-                    segment.text,
-                    tuple(
-                        text
-                        for text in neighbours
-                        if set(text) <= name_letters and text[0] in re.findall(r"\b\w", segment.text)
-                    ),
-                )
-            )
+            neighbours = [other.text for other in segments[max(0, index - 1) : index + 2]]
+            initials = tuple(text for text in neighbours if _can_be_initials_of(text, segment.text))
+            teachers.append(Teacher(segment.text, initials))
     return teachers
+
+
+def _can_be_initials_of(text: str, name: str) -> bool:
+    return is_initials(text) and set(text) <= set(name.upper()) and text[0] in re.findall(r"\b\w", name)

@@ -25,7 +25,8 @@ def _resolve_entry(entry: Entry, legend: Legend) -> Entry:
         or legend.find_course(entry.code or "")
         or legend.find_course(entry.label)
     )
-    if course is None:
+    # A legend that lists only the lab does not name the lectures.
+    if course is None or (course.is_lab and not entry.code and not qualifier):
         code = entry.code or (entry.name if qualifier.startswith("(") else None)
         return replace(entry, code=code, qualifier=qualifier, teacher=teacher)
     is_abbreviated = normalize_key(course.name) != normalize_key(entry.subject)

@@ -90,6 +90,9 @@ def _assign_field(item: Field, fields: ClassFields, conventions: Conventions) ->
             fields.groups.append(item.text)
         case Kind.TEACHER:
             fields.teachers.append(item.text)
+        case Kind.QUALIFIER if item.text.lower() == "lab" and len(fields.teachers) > 1 and not item.is_bracketed:
+            # In "OS (RK) ADMIN LAB", the word after the teacher names a lab.
+            fields.rooms.append(f"{fields.teachers.pop()} {item.text}")
         case Kind.QUALIFIER:
             fields.qualifier = fields.qualifier or item.text
         case Kind.CODE:
@@ -122,8 +125,8 @@ def _assign_bracketed_text(text: str, fields: ClassFields) -> None:
         fields.name = text
     elif not fields.code and is_acronym(text, fields.name):
         fields.code = text
-    elif not re.search(r"\d", text):
-        fields.teachers.append(text)
+    elif not re.search(r"\d", text) and not has_academic_word(text):
+        fields.teachers += [part.strip() for part in re.split(r"[,/+]", text) if part.strip()]
 
 
 def _assign_text(text: str, fields: ClassFields, conventions: Conventions) -> None:

@@ -14,43 +14,46 @@ from recognition.syntax.words import normalize_key, normalize_shape
 CERTAIN_CONFIDENCE = 0.93
 MIN_FUZZY_LENGTH = 6
 MIN_TRUNCATED_LENGTH = 15
-_NUMBERING_PATTERN = re.compile(r"\d+|(?<![A-Za-z])(?:[IVX]+|[A-Z])$")
+_NUMBERING_PATTERN = re.compile(r"\d{2,}|\d$|(?<![A-Za-z])(?:[IVX]+|[A-Z])$")
 
 
 def fold_spellings(entries: Sequence[Entry], legend: Legend) -> list[Entry]:
     counts = Counter(entry.label for entry in entries)
-    listed_keys = [key for course in legend.courses for key in course.keys]
+    listed_keys = {key for course in legend.courses for key in course.keys}
+    known_spellings = listed_keys | {label for label in counts if legend.find_course(label)}
     spellings = sorted(
-        {*counts, *listed_keys}, key=lambda text: (-counts[text], text not in listed_keys, -len(text), text)
+        {*counts, *listed_keys}, key=lambda text: (-counts[text] - (text in listed_keys) / 2, -len(text), text)
     )
     folded_entries = []
     for entry in entries:
-        better_spellings = spellings[: spellings.index(entry.label)]
-        is_rare = counts[entry.label] == 1 and legend.find_listed_course(entry.label) is None
-        candidates = [text for text in better_spellings if normalize_shape(text) == normalize_shape(entry.label)] or [
-            text
-            for text in spellings
-            if is_rare and (counts[text] > 1 or text in listed_keys) and _is_misreading(entry, text)
-        ]
-        label = candidates[0] if candidates else entry.label
-        folded_entries.append(replace(entry, name=label) if entry.name else replace(entry, code=label))
+        label = next(text for text in spellings if normalize_shape(text) == normalize_shape(entry.label))
+        if label not in known_spellings:
+            better_spellings = [
+                text for text in spellings if text in known_spellings or counts[text] >= 2 * counts[label]
+            ]
+            label = next((text for text in better_spellings if _is_misreading(entry, text, counts[label])), label)
+        folded_entry = replace(entry, name=label) if entry.name else replace(entry, code=label)
+        folded_entries.append(
+            replace(folded_entry, is_respelled=normalize_shape(label) != normalize_shape(entry.label))
+        )
     return folded_entries
 
 
-def _is_misreading(entry: Entry, spelling: str) -> bool:
+def _is_misreading(entry: Entry, spelling: str, occurrence_count: int) -> bool:
     key, other_key = normalize_key(entry.label), normalize_key(spelling)
     distance = Levenshtein.distance(key, other_key)
-    is_clipped = distance == 1 and other_key.endswith(key) and len(key) >= MIN_FUZZY_LENGTH
+    if len(key) >= MIN_FUZZY_LENGTH and other_key[1:] == key:
+        return True
     # CS201 and CS202, or Maths I and Maths II, are different subjects however rare one is.
-    if (
-        len(key) >= MIN_TRUNCATED_LENGTH
-        and distance <= 2
-        and other_key.startswith(key)
-        and other_key[-1] not in "0123456789iv"
+    if _NUMBERING_PATTERN.findall(spelling) and _NUMBERING_PATTERN.findall(entry.label) != _NUMBERING_PATTERN.findall(
+        spelling
     ):
+        return False
+    if len(key) >= MIN_TRUNCATED_LENGTH and distance <= 2 and other_key.startswith(key):
         return True
     if _NUMBERING_PATTERN.findall(entry.label) != _NUMBERING_PATTERN.findall(spelling):
-        return is_clipped
-    if entry.name and len(key) >= MIN_FUZZY_LENGTH:
-        return distance <= 1 + len(key) // 15
-    return is_clipped or (distance == 1 and len(key) >= 3 and entry.cell.confidence < CERTAIN_CONFIDENCE)
+        return False
+    is_doubtful = entry.cell.confidence < CERTAIN_CONFIDENCE
+    # A word has fewer near neighbours than an abbreviation, but "Microeconomics" has one, so it must occur only once.
+    is_rare_word = bool(entry.name) and occurrence_count == 1 and len(key) >= MIN_FUZZY_LENGTH
+    return len(key) >= 3 and distance <= 1 + len(key) // 15 and (is_doubtful or is_rare_word)

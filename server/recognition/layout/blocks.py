@@ -31,25 +31,26 @@ def find_blocks(page: Page, lines: Sequence[TextLine], days: DayAxis, times: Tim
     axis = days.axis.perpendicular
     is_ruled = times is None or times.is_continuous or _is_ruled(page, axis, times, days.span)
     blocks = []
-    for cell_lines in group_by_cell(lines):
-        cell = min((line.cell for line in cell_lines), key=lambda box: box.x.length * box.y.length)
-        cell_span = cell.get_span(axis)
-        is_bounded = is_ruled and (
-            times is None or times.span.expand(times.margin).measure_overlap(cell_span) > 0.8 * cell_span.length
-        )
-        for band, band_lines in _assign_days(cell_lines, cell, days):
-            day_span = cell.get_span(days.axis).intersect(band.span)
-            clusters = _split_clusters(band_lines, axis, times, page.text_height)
-            if is_bounded and not _lacks_rules(clusters, cell_span, axis, times, page.text_height):
-                blocks.append(Block(tuple(band_lines), band.weekday, day_span, cell_span, is_bounded=True))
-                continue
-            for cluster in clusters:
-                text_span = enclose_lines(cluster).get_span(axis)
-                blocks.append(Block(tuple(cluster), band.weekday, day_span, text_span, is_bounded=False))
+    for band, cell_lines in (pair for group in group_by_cell(lines) for pair in _assign_days(group, days)):
+        cell = _get_smallest_cell(cell_lines)
+        cell_span, day_span = cell.get_span(axis), cell.get_span(days.axis).intersect(band.span)
+        is_inside = times is None or times.span.expand(times.margin).measure_overlap(cell_span) > 0.8 * cell_span.length
+        clusters = _split_clusters(cell_lines, axis, times, page.text_height)
+        if is_ruled and is_inside and not _lacks_rules(clusters, cell_span, axis, times, page.text_height):
+            blocks.append(Block(tuple(cell_lines), band.weekday, day_span, cell_span, is_bounded=True))
+        else:
+            blocks += [
+                Block(tuple(cluster), band.weekday, day_span, enclose_lines(cluster).get_span(axis), is_bounded=False)
+                for cluster in clusters
+            ]
     if times and times.is_continuous:
         background = measure_background(page, axis, times.span, days.span)
         return [_fit_to_fill(page, block, axis, background) for block in blocks]
     return blocks
+
+
+def _get_smallest_cell(lines: Sequence[TextLine]) -> Box:
+    return min((line.cell for line in lines), key=lambda cell: cell.x.length * cell.y.length)
 
 
 def _fit_to_fill(page: Page, block: Block, axis: Axis, background: FloatArray) -> Block:
@@ -72,9 +73,9 @@ def _is_ruled(page: Page, axis: Axis, times: TimeAxis, perpendicular_span: Span)
     return bool(ruled_count >= MIN_RULED_BOUNDARY_RATIO * len(boundaries))
 
 
-def _assign_days(lines: list[TextLine], cell: Box, days: DayAxis) -> list[tuple[DayBand, list[TextLine]]]:
+def _assign_days(lines: list[TextLine], days: DayAxis) -> list[tuple[DayBand, list[TextLine]]]:
     """Return the lines of each day. A subject in the middle of a cell that spans several days is on all of them."""
-    cell_span, text_span = cell.get_span(days.axis), enclose_lines(lines).get_span(days.axis)
+    cell_span, text_span = _get_smallest_cell(lines).get_span(days.axis), enclose_lines(lines).get_span(days.axis)
     covered_bands = [band for band in days.bands if cell_span.measure_overlap(band.span) > 0.8 * band.span.length]
     is_centered = abs(text_span.center - cell_span.center) < 0.08 * cell_span.length
     is_one_phrase = len(group_aligned(lines, lambda line: line.box.get_span(days.axis))) == 1 and has_academic_word(

@@ -80,7 +80,20 @@ def _split_runs(headings: Sequence[DayHeading], axis: Axis) -> list[list[DayHead
             if heading.weekday in weekdays and heading.weekday != weekdays[-1]:
                 runs.append([])
             runs[-1].append(heading)
-    return [run for run in runs if len({heading.weekday for heading in run}) >= 2]
+    return [_drop_distant_ends(run, axis) for run in runs if len({heading.weekday for heading in run}) >= 2]
+
+
+def _drop_distant_ends(run: list[DayHeading], axis: Axis) -> list[DayHeading]:
+    """Drop a weekday in a title or a note that happens to line up with the headings, but is out of sequence."""
+    if len(run) < 4:
+        return run
+    pitch = _measure_pitch(run, axis)
+
+    def is_distant(earlier: DayHeading, later: DayHeading) -> bool:
+        distance = _get_center(later, axis) - _get_center(earlier, axis)
+        return distance > (4 if (later.weekday - earlier.weekday) % 7 == 1 else 2.6) * pitch
+
+    return run[is_distant(*run[:2]) : len(run) - is_distant(*run[-2:])]
 
 
 def _get_center(heading: DayHeading, axis: Axis) -> float:

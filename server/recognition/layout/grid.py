@@ -103,7 +103,7 @@ def _find_subrow_label(block: Block, days: DayAxis, stub_lines: Sequence[TextLin
 def _merge_subcells(cells: Sequence[Cell]) -> list[Cell]:
     """Merge the cells of one weekday and time, because a room or a teacher may have a ruled cell of its own."""
     cells_by_key: dict[object, list[Cell]] = defaultdict(list)
-    for cell in sorted(cells, key=lambda cell: cell.box.x.start + cell.box.y.start):
+    for cell in sorted(cells, key=lambda cell: cell.box.x.center + cell.box.y.center):
         cells_by_key[cell.weekday, cell.time, cell.period, cell.group].append(cell)
     return [
         replace(

@@ -6,7 +6,7 @@ from recognition.geometry import Axis, Span, enclose_spans, group_aligned
 from recognition.layout.day_axis import DayAxis
 from recognition.layout.time_headings import find_numbered_headings, find_time_headings
 from recognition.page import Page, TextLine, enclose_lines, group_by_cell, join_text
-from recognition.syntax.times import extract_time_range
+from recognition.syntax.times import extract_time_range, find_times
 from recognition.syntax.words import normalize_key
 
 MIN_HEADER_CELL_COUNT = 3
@@ -34,14 +34,30 @@ def split_sections(page: Page, days: DayAxis) -> list[DayAxis]:
 def _exclude_header(page: Page, days: DayAxis) -> DayAxis:
     """Shrink a first day that reaches over the time headings because no rule separates them."""
     first_band = days.bands[0]
-    center = first_band.heading_span.center
-    start = max(first_band.span.start, min(2 * center - first_band.span.end, first_band.heading_span.start))
-    shrunk_days = replace(days, bands=(replace(first_band, span=Span(start, first_band.span.end)), *days.bands[1:]))
-    headings = _find_headings(page, shrunk_days)
-    if len(headings) <= 1.5 * len(_find_headings(page, days)) + 1:
-        return days
-    start = min(start, enclose_lines(headings).get_span(days.axis).end)
-    return replace(days, bands=(replace(first_band, span=Span(start, first_band.span.end)), *days.bands[1:]))
+    heading_count = len(_find_headings(page, days))
+    symmetric_start = 2 * first_band.heading_span.center - first_band.span.end
+    for start in sorted([symmetric_start, first_band.heading_span.start]):
+        headings = _find_headings(page, _move_start(days, start)) if start > first_band.span.start else []
+        # Times inside the first day's cells reach its heading, and the other days have them too.
+        if len(headings) > 1.5 * heading_count + 1 and not _are_class_times(page, headings, days):
+            return _move_start(days, min(start, enclose_lines(headings).get_span(days.axis).end))
+    return days
+
+
+def _are_class_times(page: Page, headings: list[TextLine], days: DayAxis) -> bool:
+    later_days = Span(days.bands[0].span.end, days.span.end)
+    later_time_count = sum(
+        later_days.contains(line.box.get_span(days.axis).center) and bool(find_times(line.text)) for line in page.lines
+    )
+    span = enclose_lines(headings).get_span(days.axis)
+    return (
+        later_time_count >= len(headings) and span.measure_overlap(days.bands[0].heading_span) > -page.text_height / 2
+    )
+
+
+def _move_start(days: DayAxis, start: float) -> DayAxis:
+    first_band, *other_bands = days.bands
+    return replace(days, bands=(replace(first_band, span=Span(start, first_band.span.end)), *other_bands))
 
 
 def _find_headings(page: Page, days: DayAxis) -> list[TextLine]:

@@ -48,7 +48,8 @@ class TimeAxis:
             ticks.append((last_period.span.start + 4 * last_period.span.length, last_period.time.start + 4 * duration))
         (first_position, first_time), (second_position, second_time) = ticks[:2]
         ticks.insert(0, (2 * first_position - second_position, 2 * first_time - second_time))
-        return float(np.interp(position, *zip(*ticks, strict=True)))
+        positions, minutes = zip(*ticks, strict=True)
+        return float(np.interp(position, positions, minutes))
 
 
 def parse_time_axis(page: Page, days: DayAxis) -> TimeAxis | None:

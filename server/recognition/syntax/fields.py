@@ -10,7 +10,7 @@ from recognition.syntax.words import has_academic_word
 
 _BRACKETED_QUALIFIER_PATTERN = re.compile(r"[LTP]|TH|PR|TU|Th|Pr|(?i:theory)")
 _BRACKETED_ROOM_PATTERN = re.compile(r"(?i:.*lab[ -]*(?:\d+|[IV]+)|[a-z]+ lab)|[A-Z]{2,3}[ -]?\d{1,2}|[A-Z][a-z]+: .+")
-_PADDING = " -:.,;'\"!?)]}"
+_PADDING = " -:.,/;'\"!?)]}"
 
 
 class Kind(Enum):

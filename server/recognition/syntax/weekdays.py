@@ -12,6 +12,7 @@ DATE_PATTERN = re.compile(
     re.IGNORECASE,
 )
 _LABEL_NOISE_PATTERN = re.compile(rf"(?<=\d)(?:st|nd|rd|th)\b|(?<![a-z]){_MONTH}(?![a-z])|today|[^a-z]")
+_CLOCK_PATTERN = re.compile(r"\d:\d\d|\d ?- ?\d+\.\d\d(?!\.)")
 _INITIAL_WEEKDAYS = {"m": (1,), "t": (2, 4), "w": (3,), "r": (4,), "f": (5,), "s": (6, 7), "u": (7,)}
 _DAY_ORDER_PATTERN = re.compile(r"day[ -]*(?:order)?[ -]*([1-7]|i{1,3}|iv|vi?)")
 ROMAN_NUMERALS = ("i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix", "x", "xi", "xii")
@@ -24,6 +25,8 @@ _DAY_CODE_PATTERN = re.compile(rf"(?<![A-Za-z\d])(?:(?:{_DAY_WORD})(?:[ ,./&-]|a
 
 def parse_weekday_label(text: str) -> int | None:
     """Return the weekday of a heading such as "MON", "Tues." or "Wed 12 Mar", allowing for one misread letter."""
+    if _CLOCK_PATTERN.search(text):
+        return None
     label = text.lower().replace("m0n", "mon")
     letters = _LABEL_NOISE_PATTERN.sub("", re.sub(r"\(.*\)", "", label)) or _LABEL_NOISE_PATTERN.sub("", label)
     # Two letters and a bracket are a subject and its teacher.

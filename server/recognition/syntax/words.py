@@ -86,6 +86,14 @@ def is_acronym(abbreviation: str, name: str) -> bool:
     return len(words) >= 2 and bool(re.fullmatch(pattern, normalize_key(abbreviation)))
 
 
+def is_loose_acronym(abbreviation: str, name: str) -> bool:
+    """Return whether `abbreviation` takes one or two letters from each word of `name`, as DBMS does."""
+    words = [word for word in re.findall(r"[a-z]+", name.lower()) if word not in CONNECTORS]
+    pattern = "".join(f"{word[0]}[{word[1:] or word}]?" for word in words)
+    key = normalize_key(abbreviation)
+    return len(words) >= 2 and len(key) <= len(words) + 1 and bool(re.fullmatch(pattern, key))
+
+
 def is_abbreviation(abbreviation: str, name: str) -> bool:
     """Return whether the letters of `abbreviation` occur in `name` in order, starting with its first."""
     letters = re.findall(r"[a-z]", abbreviation.lower())

@@ -91,13 +91,13 @@ def _estimate_warp(image: UprightImage, text_height: float) -> Warp:
 
 
 def _measure_lengths(segments: FloatArray) -> FloatArray:
-    return np.hypot(*(segments[:, 1] - segments[:, 0]).T)
+    return np.asarray(np.linalg.norm(segments[:, 1] - segments[:, 0], axis=1))
 
 
 def _measure_angles(segments: FloatArray) -> FloatArray:
     """Return angles from the horizontal in radians, between -pi/2 and pi/2."""
     runs, rises = (segments[:, 1] - segments[:, 0]).T
-    return (np.arctan2(rises, runs) + np.pi / 2) % np.pi - np.pi / 2
+    return np.asarray((np.arctan2(rises, runs) + np.pi / 2) % np.pi - np.pi / 2)
 
 
 def _detect_segments(pixels: Pixels) -> FloatArray:

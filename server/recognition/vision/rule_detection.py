@@ -42,7 +42,7 @@ def _detect_horizontal_edges(pixels: Pixels, text_boxes: Sequence[Box], min_leng
     is_dash = is_edge & (background_contrast >= MIN_DASH_CONTRAST)
     solid_mask = _keep_long_runs(is_edge.astype(np.uint8), min_length)
     dashed_mask = _keep_long_runs(_close_gaps(is_dash.astype(np.uint8)), 3 * min_length)
-    return _close_gaps(solid_mask | dashed_mask)
+    return _close_gaps(cv2.bitwise_or(solid_mask, dashed_mask))
 
 
 def _keep_long_runs(mask: Pixels, min_length: float) -> Pixels:
@@ -76,7 +76,7 @@ def _erase_highlights(
     vertical_mask: Pixels, horizontal_mask: Pixels, text_boxes: Sequence[Box], text_height: float
 ) -> None:
     """Erase highlights, badges and underlines: shapes up to one text line high that touch no other rule."""
-    contours, _ = cv2.findContours(vertical_mask | horizontal_mask, cv2.RETR_CCOMP, cv2.CHAIN_APPROX_SIMPLE)
+    contours, _ = cv2.findContours(cv2.bitwise_or(vertical_mask, horizontal_mask), cv2.RETR_CCOMP, cv2.CHAIN_APPROX_SIMPLE)
     for contour in contours:
         left, top, width, height = cv2.boundingRect(contour)
         is_hole = cv2.contourArea(contour, oriented=True) > 0

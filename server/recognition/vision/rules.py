@@ -24,14 +24,14 @@ class Rules:
 
     @staticmethod
     def from_masks(vertical_mask: Pixels, horizontal_mask: Pixels) -> "Rules":
-        return Rules(vertical_mask | horizontal_mask, cv2.integral(vertical_mask), cv2.integral(horizontal_mask).T)
+        return Rules(cv2.bitwise_or(vertical_mask, horizontal_mask), cv2.integral(vertical_mask), cv2.integral(horizontal_mask).T)
 
     def measure_coverage(self, axis: Axis, perpendicular_span: Span) -> FloatArray:
         """For each position on `axis`, return the fraction of `perpendicular_span` that a rule covers there."""
         integral = self.vertical_integral if axis is Axis.X else self.horizontal_integral
         start = min(max(round(perpendicular_span.start), 0), len(integral) - 2)
         end = min(max(round(perpendicular_span.end), start + 1), len(integral) - 1)
-        return np.diff(integral[end] - integral[start]).astype(np.float64) / (end - start)
+        return np.asarray(np.diff(integral[end] - integral[start]) / (end - start), np.float64)
 
     def find_positions(self, axis: Axis, perpendicular_span: Span, min_coverage: float = MIN_COVERAGE) -> list[float]:
         """Return the positions on `axis` of the rules that cross `perpendicular_span`, in order."""
