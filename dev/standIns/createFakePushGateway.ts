@@ -16,7 +16,6 @@ export type FakePushGateway = PushGateway & {
   exactAlarmSettingsOpenCount: number
   /** Lists the pending notifications, earliest first. */
   listScheduled(): Reminder[]
-  listDelivered(): Reminder[]
   /** Delivers, and returns, the pending notifications that are due at `nowMs`. */
   fireDue(nowMs: number): Reminder[]
   /** Taps a delivered notification, or presses its `action` button. */
@@ -54,12 +53,14 @@ export function createFakePushGateway(options: FakePushGatewayOptions = {}): Fak
     async cancel(ids) {
       for (const id of ids) pendingById.delete(id)
     },
-    dismissAll: async () => deliveredById.clear(),
+    listDeliveredIds: async () => [...deliveredById.keys()],
+    async dismiss(ids) {
+      for (const id of ids) deliveredById.delete(id)
+    },
     async openExactAlarmSettings() {
       gateway.exactAlarmSettingsOpenCount += 1
     },
     listScheduled: () => [...pendingById.values()].sort((first, second) => first.fireAt - second.fireAt),
-    listDelivered: () => [...deliveredById.values()],
     fireDue(nowMs) {
       const dueReminders = gateway.listScheduled().filter(({ fireAt }) => fireAt <= nowMs)
       for (const reminder of dueReminders) {
@@ -69,7 +70,8 @@ export function createFakePushGateway(options: FakePushGatewayOptions = {}): Fak
       return dueReminders
     },
     respond(reminderId, action) {
-      deliveredById.delete(reminderId)
+      // Android leaves a notification on screen after one of its buttons is pressed.
+      if (!action) deliveredById.delete(reminderId)
       return emitEvent(action ? { kind: 'action', reminderId, action } : { kind: 'tap', reminderId })
     },
     emitSilentUpdate: () => emitEvent({ kind: 'silentUpdate' }),

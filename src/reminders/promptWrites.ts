@@ -3,9 +3,7 @@ import type { ReminderAction } from '../services/pushGateway'
 import type { PendingWrite } from '../sync/pendingWrite'
 import { findRecord } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
-import { getDaySchedule } from '../timetable/occurrences'
-import { selectSchedule } from '../timetable/schedule'
-import { parseReminderId } from './reminderId'
+import { findReminderOccurrence } from './reminderId'
 
 /**
  * Returns the write for a button of an end-of-class prompt. There is none when the class already has that status, so
@@ -16,10 +14,7 @@ export function createPromptWrites(
   { reminderId, action }: { reminderId: string; action: ReminderAction },
   nowMs: number,
 ): PendingWrite[] {
-  const classKey = parseReminderId(reminderId)
-  if (!classKey || data.account.timetableId === null) return []
-  const { occurrences } = getDaySchedule(selectSchedule(data), classKey.date)
-  const occurrence = occurrences.find(({ slotId }) => slotId === classKey.slotId)
+  const occurrence = findReminderOccurrence(data, reminderId)
   if (!occurrence || findRecord(data.records, occurrence)?.status === action) return []
   return [createRecordWrite(data.records, toRecordTarget(occurrence), action, nowMs)]
 }

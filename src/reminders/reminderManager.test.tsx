@@ -108,6 +108,16 @@ describe('a prompt’s button', () => {
     expect(phone.getUserSession().sync.store.getState().pendingWriteCount).toBe(1)
   })
 
+  test('dismisses the prompt', async () => {
+    const phone = await setUpPhone()
+    await phone.pushGateway.schedule([{ id: PROMPT_ID, kind: 'classEnd', fireAt: 0 }])
+    phone.pushGateway.fireDue(0)
+
+    await phone.pushGateway.respond(PROMPT_ID, 'present')
+
+    expect(await phone.pushGateway.listDeliveredIds()).toEqual([])
+  })
+
   test('marks nothing on a date since declared a holiday', async () => {
     const phone = await setUpPhone({ holidays: [buildHoliday()] })
 
@@ -166,7 +176,7 @@ describe('signing out', () => {
 
     await signOut(phone)
 
-    expect(phone.pushGateway.listDelivered()).toEqual([])
+    expect(await phone.pushGateway.listDeliveredIds()).toEqual([])
   })
 
   test('unregisters the device with the token of the ended session', async () => {

@@ -1,5 +1,5 @@
 import { createFakePushGateway } from '../../dev/standIns/createFakePushGateway'
-import { buildSlot, buildStudentData, buildTimetable, MONDAY } from '../testing/factories'
+import { buildHoliday, buildRecord, buildSlot, buildStudentData, buildTimetable, MONDAY } from '../testing/factories'
 import { toInstant } from '../time/calendar'
 import { createReminderScheduler } from './reminderScheduler'
 
@@ -105,4 +105,29 @@ test('a replacement that failed is retried by the next rebuild', async () => {
   await context.scheduler.rebuild()
 
   expect(context.pushGateway.listScheduled()).toMatchObject([{ body: 'Starts at 10:00 · Lab 3' }])
+})
+
+describe('a delivered prompt', () => {
+  const promptId = `classEnd/${MONDAY}/${mondaySlot.id}/0`
+
+  async function listDeliveredIdsAfterRebuild({ holidays = [], records = [] }) {
+    const context = await setUpScheduler()
+    await context.pushGateway.schedule([{ id: promptId, kind: 'classEnd', fireAt: 0 }])
+    context.pushGateway.fireDue(0)
+    context.source = buildStudentData({ timetable: buildTimetable({ slots: [mondaySlot], holidays }), records })
+    await context.scheduler.rebuild()
+    return context.pushGateway.listDeliveredIds()
+  }
+
+  test('stays while its class is unmarked', async () => {
+    expect(await listDeliveredIdsAfterRebuild({})).toEqual([promptId])
+  })
+
+  test('is dismissed once its class is marked', async () => {
+    expect(await listDeliveredIdsAfterRebuild({ records: [buildRecord(mondaySlot)] })).toEqual([])
+  })
+
+  test('is dismissed when a holiday clears its class', async () => {
+    expect(await listDeliveredIdsAfterRebuild({ holidays: [buildHoliday()] })).toEqual([])
+  })
 })

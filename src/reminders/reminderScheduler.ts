@@ -4,8 +4,10 @@ import { createStore } from 'zustand/vanilla'
 import { createSerialRunner } from '../common/createSerialRunner'
 import type { NotificationPermission } from '../services/pushGateway'
 import type { Services } from '../services/services'
+import { findRecord } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
 import { getTimeFormat } from '../time/format'
+import { findReminderOccurrence } from './reminderId'
 import { buildReminderPlan, MS_PER_MINUTE, type PlannedReminder } from './reminderPlan'
 
 /** An inexact Android alarm is still pending after its time. For this long, a rebuild lets it ring. */
@@ -23,6 +25,12 @@ export type SchedulerState = {
 
 type SchedulerServices = Pick<Services, 'pushGateway' | 'reportError'> & {
   device: Pick<Services['device'], 'uses24HourClock'>
+}
+
+/** A delivered notification is obsolete once its class is marked or no longer takes place. */
+function isDeliveredReminderObsolete(data: StudentData, reminderId: string): boolean {
+  const occurrence = findReminderOccurrence(data, reminderId)
+  return !occurrence || Boolean(findRecord(data.records, occurrence)?.status)
 }
 
 /** Keeps the system's pending notifications equal to the plan for whatever `getSource` returns. */
@@ -64,6 +72,12 @@ export function createReminderScheduler(services: SchedulerServices, getSource: 
     }
   }
 
+  async function dismissObsoleteReminders(source: StudentData | 'signedOut'): Promise<void> {
+    const deliveredIds = await pushGateway.listDeliveredIds()
+    const obsoleteIds = deliveredIds.filter((id) => source === 'signedOut' || isDeliveredReminderObsolete(source, id))
+    if (obsoleteIds.length > 0) await pushGateway.dismiss(obsoleteIds)
+  }
+
   const runRebuild = createSerialRunner(async () => {
     const [permission, pendingIds] = await Promise.all([pushGateway.getPermission(), pushGateway.listPendingIds()])
     store.setState({ permission })
@@ -72,7 +86,7 @@ export function createReminderScheduler(services: SchedulerServices, getSource: 
     const data = source !== 'signedOut' && permission === 'granted' ? source : null
     const pendingReminders = await applyPlan(data, new Set(pendingIds))
     store.setState((state) => ({ pendingReminders: replaceEqualDeep(state.pendingReminders, pendingReminders) }))
-    if (source === 'signedOut') await pushGateway.dismissAll()
+    await dismissObsoleteReminders(source)
   })
 
   /** Schedules and cancels only what differs from the plan. Rebuilds never overlap, and never reject. */

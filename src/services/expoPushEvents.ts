@@ -19,12 +19,7 @@ async function handleResponse(response: Notifications.NotificationResponse, hand
   const reminderId = response.notification.request.identifier
   const action = ACTIONS.find((candidate) => candidate.action === response.actionIdentifier)?.action
   if (!action || doActionsOpenApp()) await handleEvent({ kind: 'tap', reminderId })
-  if (!action) return
-  // Android leaves a notification on screen after one of its buttons is pressed.
-  await Promise.all([
-    handleEvent({ kind: 'action', reminderId, action }),
-    Notifications.dismissNotificationAsync(reminderId),
-  ])
+  if (action) await handleEvent({ kind: 'action', reminderId, action })
 }
 
 /** Connects every way in which expo-notifications reports a push, a tap or a button press to `handleEvent`. */

@@ -77,7 +77,10 @@ export function createExpoPushGateway(): PushGateway {
     },
     schedule: (reminders) => awaitAllOperations(reminders.map(scheduleReminder)),
     cancel: (ids) => awaitAllOperations(ids.map((id) => Notifications.cancelScheduledNotificationAsync(id))),
-    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+    async listDeliveredIds() {
+      return (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier)
+    },
+    dismiss: (ids) => awaitAllOperations(ids.map((id) => Notifications.dismissNotificationAsync(id))),
     openExactAlarmSettings: needsExactAlarmPermission ? openExactAlarmSettings : null,
   }
 }

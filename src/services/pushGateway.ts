@@ -36,8 +36,10 @@ export type PushGateway = {
   schedule(reminders: Reminder[]): Promise<void>
   /** Attempts every item, and then rejects if any failed. */
   cancel(ids: string[]): Promise<void>
-  /** Removes the delivered notifications from the notification centre. */
-  dismissAll(): Promise<void>
+  /** Lists the notifications that the notification centre shows. */
+  listDeliveredIds(): Promise<string[]>
+  /** Removes delivered notifications. Attempts every item, and then rejects if any failed. */
+  dismiss(ids: string[]): Promise<void>
   /** Null where the system always delivers on time. */
   openExactAlarmSettings: (() => Promise<void>) | null
 }
