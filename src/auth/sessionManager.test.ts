@@ -73,6 +73,7 @@ test.each([
   ['a lost connection', () => Promise.reject(new TypeError('Network request failed'))],
   ['an unavailable server', () => replyWithError(503, 'service_unavailable')],
   ["a captive portal's 401", () => new Response('<html>Log in to the campus network</html>', { status: 401 })],
+  ["a captive portal's 200", () => new Response('<html>Log in</html>', { headers: { 'Content-Type': 'text/html' } })],
 ])('%s during a refresh signs nobody out', async (_title, replyToRefresh) => {
   mockApi({ 'GET /sync': replyUnauthorized, 'POST /auth/refresh': replyToRefresh })
   const { getUserSession } = await signIn()
