@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
+import { AppState } from 'react-native'
 
 import { createFixedConnectivity } from '../testing/createTestServices'
 import { buildRecord, buildSlot, buildStudentData } from '../testing/factories'
@@ -10,6 +11,12 @@ const online = { connectivity: createFixedConnectivity(true) }
 const replyWithNoChange = () =>
   replyWithJson({ cursor: '1', isSnapshot: false, account: null, timetables: null, records: [] })
 const countPolls = (requests) => requests.filter(({ route }) => route === 'GET /sync').length
+
+const defaultAppState = AppState.currentState
+
+afterEach(() => {
+  AppState.currentState = defaultAppState
+})
 
 test('a cold start with no network opens the tabs from the cache', async () => {
   await renderApp({ data: buildStudentData() })
@@ -52,6 +59,16 @@ test('polling stops in the background', async () => {
   await changeAppState('active')
 })
 
+test('a launch in the background syncs once and does not poll', async () => {
+  const requests = mockApi({ 'GET /sync': replyWithNoChange })
+  AppState.currentState = 'background'
+  await renderApp({ data: buildStudentData(), services: online })
+
+  await advanceTime(60_000)
+
+  expect(countPolls(requests)).toBe(1)
+})
+
 test('a refused mark is undone with a message', async () => {
   mockApi({ 'GET /sync': replyWithNoChange, 'PUT /attendance': () => replyWithError(403, 'forbidden') })
   const { sessions } = await renderApp({ data: buildStudentData(), services: online })
@@ -62,6 +79,30 @@ test('a refused mark is undone with a message', async () => {
   await advanceTime(0)
 
   expect(screen.getByText(/Your mark for Mon 11 Jan couldn't be saved and was undone/)).toBeOnTheScreen()
+})
+
+test('a mark that is refused in the background is reported on return', async () => {
+  mockApi({ 'GET /sync': replyWithNoChange, 'PUT /attendance': () => replyWithError(403, 'forbidden') })
+  const { sessions } = await renderApp({ data: buildStudentData(), services: online })
+  await changeAppState('background')
+  await act(() =>
+    sessions.store.getState().userSession.sync.enqueueWrites([{ kind: 'record', record: buildRecord(buildSlot()) }]),
+  )
+  await advanceTime(60_000)
+
+  await changeAppState('active')
+
+  expect(screen.getByText(/couldn't be saved and was undone/)).toBeOnTheScreen()
+})
+
+test('a keychain that was locked at launch is read on return to the foreground', async () => {
+  const secretStore = createMemorySecretStore()
+  jest.spyOn(secretStore, 'getItem').mockRejectedValueOnce(new Error('Keychain is locked'))
+  await renderApp({ data: buildStudentData(), services: { secretStore } })
+
+  await changeAppState('active')
+
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen()
 })
 
 test('a keychain that fails once does not sign the user out', async () => {

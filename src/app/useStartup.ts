@@ -25,12 +25,15 @@ export function useStartup({ services, sessions }: Runtime): Startup {
 
   useEffect(() => {
     onlineManager.setEventListener((setOnline) => services.connectivity.subscribe(setOnline))
+    // iOS also mounts the React tree when it launches the app in the background, with no change event.
+    focusManager.setFocused(AppState.currentState !== 'background')
     const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'))
     return () => subscription.remove()
   }, [services])
 
   const retry = (): void => setHasFailed(false)
-  if (hasFailed) return { status: 'failed', retry }
+  // The return to the foreground restores the session too, after a background launch that found the keychain locked.
+  if (hasFailed && !isRestored) return { status: 'failed', retry }
   // Without its fonts the app still works, in the system font.
   return { status: isRestored && (areFontsLoaded || fontError) ? 'ready' : 'loading', retry }
 }

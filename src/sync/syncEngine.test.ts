@@ -83,14 +83,30 @@ test('a refused write is rolled back and does not block the next', async () => {
   expect(listStatuses(engine)).toEqual(['present'])
 })
 
-test('a refused write is reported', async () => {
-  const { engine, server } = await openSyncedDevice()
-  jest.spyOn(server, 'uploadWrite').mockRejectedValueOnce(forbidden)
-  await engine.enqueueWrites([buildWrite()])
+describe('the message for a refused write', () => {
+  async function openDeviceAfterRefusal() {
+    const device = await openSyncedDevice()
+    jest.spyOn(device.server, 'uploadWrite').mockRejectedValueOnce(forbidden)
+    await device.engine.enqueueWrites([buildWrite()])
+    await device.engine.synchronize()
+    return device
+  }
 
-  await engine.synchronize()
+  test('survives a restart', async () => {
+    const { restart } = await openDeviceAfterRefusal()
 
-  expect(engine.store.getState().refusedWrites).toEqual([{ write: buildWrite(), error: forbidden }])
+    const restarted = await restart()
+
+    expect(restarted.takeRefusalMessages()).toEqual([expect.stringContaining('Your mark for Mon 11 Jan')])
+  })
+
+  test('is not repeated after it has been taken', async () => {
+    const { engine, restart } = await openDeviceAfterRefusal()
+
+    engine.takeRefusalMessages()
+
+    expect((await restart()).takeRefusalMessages()).toEqual([])
+  })
 })
 
 test('a holiday arrives while a write keeps failing', async () => {

@@ -1,11 +1,12 @@
 import { onlineManager, type QueryClient, replaceEqualDeep } from '@tanstack/react-query'
 import { createStore } from 'zustand/vanilla'
 
-import { type ApiRequestError, isRefusal, isRequestFailure } from '../api/errors'
+import { isRefusal, isRequestFailure } from '../api/errors'
 import { createSerialRunner } from '../common/createSerialRunner'
 import type { DocumentStore } from '../storage/documentStore'
 import { applyPendingWrites } from './applyPendingWrites'
 import type { PendingWrite } from './pendingWrite'
+import { describeRefusal, loadRefusalMessages, saveRefusalMessages } from './refusalMessages'
 import { mergeSyncResult, type Snapshot, type StudentData } from './snapshot'
 import { loadSnapshot, saveSnapshot } from './snapshotStorage'
 import type { SyncServer } from './syncServer'
@@ -14,16 +15,14 @@ import { openWriteQueue, type QueueEntry } from './writeQueue'
 const SNAPSHOT_QUERY_KEY = ['snapshot']
 const SLOW_SYNC_THRESHOLD_MS = 1000
 
-export type RefusedWrite = { write: PendingWrite; error: ApiRequestError }
-
 export type SyncState = {
   /** The snapshot with pending writes applied; null until the first sync or cache restore. */
   data: StudentData | null
   pendingWriteCount: number
   isSyncSlow: boolean
   consecutiveFailureCount: number
-  /** Writes that were rolled back and that the student has not been told of. */
-  refusedWrites: RefusedWrite[]
+  /** Describes the writes that were rolled back and that the student has not been told of. */
+  refusalMessages: string[]
 }
 
 type SyncEngineOptions = {
@@ -39,12 +38,13 @@ export type SyncEngine = Awaited<ReturnType<typeof openSyncEngine>>
 /** Restores one user's cache and queue, and keeps them in step with the server. It needs no React tree. */
 export async function openSyncEngine(options: SyncEngineOptions) {
   const { server, queryClient, snapshotDocuments, queueDocuments, reportError } = options
+  const storedRefusalMessages = await loadRefusalMessages(snapshotDocuments)
   const store = createStore<SyncState>(() => ({
     data: null,
     pendingWriteCount: 0,
     isSyncSlow: false,
     consecutiveFailureCount: 0,
-    refusedWrites: [],
+    refusalMessages: storedRefusalMessages,
   }))
   const queue = await openWriteQueue(queueDocuments, publishData)
   const uploadedEntries = new WeakSet<QueueEntry>()
@@ -64,6 +64,11 @@ export async function openSyncEngine(options: SyncEngineOptions) {
     store.setState((state) => ({ data: replaceEqualDeep(state.data, data), pendingWriteCount: writes.length }))
   }
 
+  async function setRefusalMessages(refusalMessages: string[]): Promise<void> {
+    store.setState({ refusalMessages })
+    if (!isClosed) await saveRefusalMessages(snapshotDocuments, refusalMessages).catch(reportError)
+  }
+
   async function uploadWrites(): Promise<void> {
     for (const entry of queue.getEntries()) {
       if (uploadedEntries.has(entry)) continue
@@ -72,8 +77,8 @@ export async function openSyncEngine(options: SyncEngineOptions) {
         uploadedEntries.add(entry)
       } catch (error) {
         if (!isRefusal(error)) throw error
+        await setRefusalMessages([...store.getState().refusalMessages, describeRefusal(entry.write, error)])
         await queue.remove([entry])
-        store.setState((state) => ({ refusedWrites: [...state.refusedWrites, { write: entry.write, error }] }))
       }
     }
   }
@@ -133,6 +138,12 @@ export async function openSyncEngine(options: SyncEngineOptions) {
     async enqueueWrites(writes: readonly PendingWrite[]): Promise<void> {
       await queue.append(writes)
       if (onlineManager.isOnline()) void trySynchronize()
+    },
+    /** Returns the distinct refusal messages and clears them. */
+    takeRefusalMessages(): string[] {
+      const { refusalMessages } = store.getState()
+      if (refusalMessages.length > 0) void setRefusalMessages([])
+      return [...new Set(refusalMessages)]
     },
     /** Erases the cache. The queue stays, and uploads when the same user signs in again. */
     async close(): Promise<void> {
