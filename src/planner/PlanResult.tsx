@@ -1,19 +1,21 @@
-import { formatClassCount, formatCount } from '../common/text'
-import { useStudentData } from '../sync/UserSessionContext'
-import { useNow } from '../time/useClock'
+import { formatPercent } from '../attendance/attendanceText'
+import { SubjectFigures } from '../attendance/SubjectFigures'
+import { formatClassCount } from '../common/text'
 import { Banner } from '../ui/Banner'
 import { Chip } from '../ui/Chip'
 import { RowGroup } from '../ui/RowGroup'
 import { SectionLabel } from '../ui/SectionLabel'
 import { SwitchRow } from '../ui/SwitchRow'
-import { type AbsencePlan, forecastAttendance } from './forecast'
-import { ForecastRow } from './ForecastRow'
+import type { SubjectForecast } from './forecast'
 
-type Props = { plan: AbsencePlan; onAttendsOtherClassesChange(value: boolean): void; onClear(): void }
+type Props = {
+  forecasts: SubjectForecast[]
+  attendsOtherClasses: boolean
+  onAttendsOtherClassesChange(value: boolean): void
+  onClear(): void
+}
 
-export function PlanResult({ plan, onAttendsOtherClassesChange, onClear }: Props) {
-  const data = useStudentData((studentData) => studentData)
-  const forecasts = forecastAttendance(data, useNow(), plan)
+export function PlanResult({ forecasts, attendsOtherClasses, onAttendsOtherClassesChange, onClear }: Props) {
   if (forecasts.length === 0) {
     return (
       <Banner
@@ -24,36 +26,27 @@ export function PlanResult({ plan, onAttendsOtherClassesChange, onClear }: Props
     )
   }
 
-  const { goalPercent } = data.account.settings
-  const missedCount = forecasts.reduce((sum, forecast) => sum + forecast.missedCount, 0)
-  const belowGoalCount = forecasts.filter(({ result }) => result.hint.kind !== 'canMiss').length
+  const totalMissedCount = forecasts.reduce((sum, { missedCount }) => sum + missedCount, 0)
   return (
     <>
       <SectionLabel
-        title={`If you miss ${formatClassCount(missedCount)}`}
+        title={`If you miss ${formatClassCount(totalMissedCount)}`}
         trailing={<Chip label="Clear" icon="close" tone="neutral" onPress={onClear} />}
       />
-      {belowGoalCount > 0 ? (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message={`${formatCount(belowGoalCount, 'subject')} would be below your ${goalPercent}% goal`}
-        />
-      ) : (
-        <Banner
-          tone="accent"
-          icon="checkmark-circle-outline"
-          message={`You would still meet your ${goalPercent}% goal`}
-        />
-      )}
       <RowGroup>
-        {forecasts.map((forecast) => (
-          <ForecastRow key={forecast.current.subject.id} forecast={forecast} goalPercent={goalPercent} />
+        {forecasts.map(({ current, missedCount, result }) => (
+          <SubjectFigures
+            key={current.subject.id}
+            testID="forecast"
+            subject={current.subject}
+            summary={result}
+            caption={`Now ${formatPercent(current.attendancePercent)} · missing ${missedCount}`}
+          />
         ))}
         <SwitchRow
           title="I'll attend the rest"
           subtitle="Counts your other classes as attended, up to the last day you miss"
-          value={plan.attendsOtherClasses}
+          value={attendsOtherClasses}
           onValueChange={onAttendsOtherClassesChange}
         />
       </RowGroup>

@@ -52,7 +52,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   figure: {
     flexGrow: 1,
     alignItems: 'center',
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.md,
     backgroundColor: colors.inset,
   },

@@ -5,7 +5,7 @@ import { selectAttendanceBySubjectId, type SubjectAttendance } from '../attendan
 import { findRecord, getRecordKey } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
 import type { LocalDate, LocalDateTime } from '../time/calendar'
-import { listOccurrences, type Occurrence } from '../timetable/occurrences'
+import { hasEnded, listOccurrences, type Occurrence } from '../timetable/occurrences'
 import { selectSchedule } from '../timetable/schedule'
 
 export type SubjectForecast = { current: SubjectAttendance; missedCount: number; result: AttendanceSummary }
@@ -15,13 +15,13 @@ export function listRemainingOccurrences(data: StudentData, now: LocalDateTime, 
   const findExclusion = selectFindRecordExclusion(data)
   return listOccurrences(selectSchedule(data), now.date, lastDate).filter(
     (occurrence) =>
-      (occurrence.date > now.date || occurrence.end > now.time) &&
+      !hasEnded(occurrence, now) &&
       !findRecord(data.records, occurrence)?.status &&
       !findExclusion(toRecordTarget(occurrence)),
   )
 }
 
-export type AbsencePlan = {
+type AbsencePlan = {
   missedClasses: Pick<Occurrence, 'slotId' | 'date'>[]
   /** Counts every other class as attended, up to the date of the last missed one. */
   attendsOtherClasses: boolean

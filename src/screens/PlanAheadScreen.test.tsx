@@ -22,6 +22,22 @@ test('missing a whole day shows the percentage that it leaves', async () => {
   expect(screen.getByTestId('forecast')).toHaveTextContent(/66\.7%.*Must attend 2/)
 })
 
+test('a plan that keeps the goal says so', async () => {
+  await openPlanner()
+
+  await pressByRole('checkbox', /14:00/)
+
+  expect(screen.getByText('This subject would still meet your 75% goal')).toBeOnTheScreen()
+})
+
+test('a plan that falls below the goal says so', async () => {
+  await openPlanner()
+
+  await pressByRole('button', 'Miss the whole day')
+
+  expect(screen.getByText('1 subject would be below your 75% goal')).toBeOnTheScreen()
+})
+
 test('clearing the plan removes its result', async () => {
   await openPlanner()
   await pressByRole('button', 'Miss the whole day')

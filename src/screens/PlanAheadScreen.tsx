@@ -1,9 +1,13 @@
 import { useState } from 'react'
 
 import type { StackScreenProps } from '../navigation/routeParams'
+import { forecastAttendance } from '../planner/forecast'
 import { MissedClassPicker } from '../planner/MissedClassPicker'
 import { PlanResult } from '../planner/PlanResult'
+import { PlanVerdict } from '../planner/PlanVerdict'
 import { TermOutlookList } from '../planner/TermOutlookList'
+import { useStudentData } from '../sync/UserSessionContext'
+import { useNow } from '../time/useClock'
 import type { Occurrence } from '../timetable/occurrences'
 import { Screen } from '../ui/Screen'
 import { SegmentedControl, type SegmentedOption } from '../ui/SegmentedControl'
@@ -19,9 +23,18 @@ export function PlanAheadScreen({ navigation, route }: StackScreenProps<'PlanAhe
   const [view, setView] = useState<PlannerView>('absences')
   const [missedClasses, setMissedClasses] = useState<Occurrence[]>([])
   const [attendsOtherClasses, setAttendsOtherClasses] = useState(false)
+  const data = useStudentData((studentData) => studentData)
+  const forecasts = forecastAttendance(data, useNow(), { missedClasses, attendsOtherClasses })
+  // The verdict is pinned, because a full day's classes push the figures off the screen.
+  const footer = view === 'absences' && forecasts.length > 0 ? <PlanVerdict forecasts={forecasts} /> : undefined
 
   return (
-    <Screen title="Plan ahead" subtitle="Nothing here changes your attendance" onBack={navigation.goBack}>
+    <Screen
+      title="Plan ahead"
+      subtitle="Nothing here changes your attendance"
+      onBack={navigation.goBack}
+      footer={footer}
+    >
       <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
       {view === 'term' ? (
         <TermOutlookList />
@@ -33,7 +46,8 @@ export function PlanAheadScreen({ navigation, route }: StackScreenProps<'PlanAhe
             onChange={setMissedClasses}
           />
           <PlanResult
-            plan={{ missedClasses, attendsOtherClasses }}
+            forecasts={forecasts}
+            attendsOtherClasses={attendsOtherClasses}
             onAttendsOtherClassesChange={setAttendsOtherClasses}
             onClear={() => setMissedClasses([])}
           />
