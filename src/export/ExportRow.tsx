@@ -17,14 +17,18 @@ export function ExportRow({ option, icon, emptyText }: { option: ExportOption; i
     },
   })
 
+  // A disabled row would dim the text that says what to do first.
+  if (option.contents === null)
+    return <ListRow icon={icon} iconTone="neutral" title={option.title} subtitle={emptyText} />
+
   return (
     <ListRow
       icon={icon}
       title={option.title}
-      subtitle={option.contents ?? emptyText}
+      subtitle={option.contents}
       trailing={<Icon name="share-outline" tone="accent" />}
       chevron={false}
-      disabled={option.contents === null || sharing.isPending}
+      disabled={sharing.isPending}
       onPress={() => sharing.mutate()}
     />
   )

@@ -10,7 +10,7 @@ import { Field } from '../ui/Field'
 import { SegmentedControl, type SegmentedOption } from '../ui/SegmentedControl'
 import { TextField } from '../ui/TextField'
 import { useFontScale } from '../ui/useFontScale'
-import { MAX_HOLIDAY_DAY_COUNT } from './holidayForm'
+import { findRangeError, getDateRange, MAX_HOLIDAY_DAY_COUNT } from './holidayForm'
 import type { HolidayForm } from './useHolidayForm'
 
 const SCOPE_OPTIONS: SegmentedOption<HolidayScope>[] = [
@@ -21,6 +21,8 @@ const SCOPE_OPTIONS: SegmentedOption<HolidayScope>[] = [
 export function HolidayFormFields({ form }: { form: HolidayForm }) {
   const section = useStudentData(({ account }) => account.section)
   const startDate = useStore(form.store, ({ values }) => values.startDate)
+  // Shown before any submit, because a first day moved past the last one also removes the preview.
+  const rangeError = useStore(form.store, ({ values }) => findRangeError(getDateRange(values)))
   const dateFieldStyle = { flexGrow: 1, flexBasis: sizes.rowTextMinWidth * useFontScale() }
 
   return (
@@ -62,7 +64,7 @@ export function HolidayFormFields({ form }: { form: HolidayForm }) {
                 maximumDate={addDays(startDate, MAX_HOLIDAY_DAY_COUNT - 1)}
                 onChange={handleChange}
                 onClear={() => handleChange(null)}
-                error={state.meta.errors[0]?.message}
+                error={rangeError ?? undefined}
               />
             )}
           </form.Field>

@@ -72,6 +72,15 @@ describe('the form', () => {
     expect(screen.getByText('This covers days that have passed')).toBeOnTheScreen()
   })
 
+  test('says at once when the first day moves past the last', async () => {
+    await openForm()
+    await pickDate(/^Last day/, '2027-01-13')
+
+    await pickDate(/^First day/, '2027-01-20')
+
+    expect(screen.getByText("The last day can't be before the first.")).toBeOnTheScreen()
+  })
+
   test('asks for a name', async () => {
     await openForm()
 

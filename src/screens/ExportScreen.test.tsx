@@ -24,7 +24,8 @@ test('the calendar file goes to the share sheet', async () => {
 test('attendance cannot be exported before a class is marked', async () => {
   await openExport()
 
-  expect(screen.getByRole('button', { name: /Every marked class/ })).toBeDisabled()
+  expect(screen.queryByRole('button', { name: /Every marked class/ })).toBeNull()
+  expect(screen.getAllByText('Mark a class first')).toHaveLength(2)
 })
 
 test('a file that cannot be written says what to do', async () => {
