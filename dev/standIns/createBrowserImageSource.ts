@@ -3,7 +3,7 @@ import {
   type ImageOrigin,
   type ImageSource,
   type ImageUpload,
-  JPEG_QUALITY,
+  WEBP_QUALITY,
   type PickedImage,
 } from '../../src/services/imageSource'
 
@@ -17,24 +17,22 @@ function chooseImageFile(): Promise<File | undefined> {
   })
 }
 
-async function encodeAsJpeg(file: File): Promise<PickedImage> {
+async function encodeAsWebp(file: File): Promise<PickedImage> {
   const bitmap = await createImageBitmap(file)
   const { width, height } = calculateUploadSize(bitmap)
   const canvas = new OffscreenCanvas(width, height)
   const context = canvas.getContext('2d')
   if (!context) throw new Error('The canvas has no 2d context')
-  context.fillStyle = 'white'
-  context.fillRect(0, 0, width, height)
   context.imageSmoothingQuality = 'high'
   context.drawImage(bitmap, 0, 0, width, height)
-  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY })
-  return { uri: URL.createObjectURL(jpeg), width, height }
+  const blob = await canvas.convertToBlob({ type: 'image/webp', quality: WEBP_QUALITY })
+  return { uri: URL.createObjectURL(blob), width, height }
 }
 
 async function uploadImage(image: PickedImage, upload: ImageUpload): Promise<{ status: number; body: string }> {
   const form = new FormData()
   for (const [name, value] of Object.entries(upload.parameters)) form.append(name, value)
-  form.append(upload.fieldName, await (await fetch(image.uri, { signal: upload.signal })).blob(), 'timetable.jpg')
+  form.append(upload.fieldName, await (await fetch(image.uri, { signal: upload.signal })).blob(), 'timetable.webp')
 
   const request = new XMLHttpRequest()
   request.open('POST', upload.url)
@@ -57,7 +55,7 @@ export function createBrowserImageSource(): ImageSource & { deniedOrigins: Set<I
     async pickImage(origin) {
       if (deniedOrigins.has(origin)) return { kind: 'denied' }
       const file = await chooseImageFile()
-      return file ? { kind: 'picked', image: await encodeAsJpeg(file) } : { kind: 'cancelled' }
+      return file ? { kind: 'picked', image: await encodeAsWebp(file) } : { kind: 'cancelled' }
     },
     takePendingImage: async () => null,
     uploadImage,

@@ -6,7 +6,7 @@ import { Animated, Easing, StyleSheet, useWindowDimensions, View } from 'react-n
 import type { PickedImage } from '../services/imageSource'
 import { darkColors } from '../theme/colors'
 import { createStylesHook } from '../theme/createStylesHook'
-import { applyOpacity } from '../theme/palette'
+import { applyOpacity, palette } from '../theme/palette'
 import { borderWidths, durations, radii, spacing } from '../theme/tokens'
 import { useReducedMotion } from '../ui/useReducedMotion'
 
@@ -39,12 +39,13 @@ export function ScanningPhoto({ image, isAnalysing }: { image: PickedImage; isAn
   const styles = useStyles()
   const window = useWindowDimensions()
   const isReducedMotion = useReducedMotion()
-  const fullWidthHeight = ((window.width - 2 * spacing.screen) * image.height) / image.width
+  const aspectRatio = image.width / image.height
+  const fullWidthHeight = (window.width - 2 * spacing.screen) / aspectRatio
   const height = Math.min(fullWidthHeight, window.height * MAX_WINDOW_FRACTION)
 
   return (
     <View accessible role="img" aria-label="Your timetable photo" style={[styles.frame, { height }]}>
-      <Image source={image.uri} contentFit="contain" style={styles.image} />
+      <Image source={image.uri} contentFit="contain" style={[styles.image, { aspectRatio }]} />
       {isAnalysing && !isReducedMotion && <ScanBeam travel={height} />}
     </View>
   )
@@ -58,6 +59,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.inset,
   },
-  image: { flex: 1 },
+  // A transparent image is read on white.
+  image: { flex: 1, alignSelf: 'center', backgroundColor: palette.white },
   beam: { height: BEAM_HEIGHT, borderBottomWidth: borderWidths.focus, borderColor: BEAM_COLOUR },
 }))

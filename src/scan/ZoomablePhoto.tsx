@@ -5,6 +5,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 
 import type { BoundingBox } from '../api/generated/types.gen'
 import { createStylesHook } from '../theme/createStylesHook'
+import { palette } from '../theme/palette'
 import { durations, radii, spacing } from '../theme/tokens'
 import { useAnimatedNumber } from '../ui/useAnimatedNumber'
 import { CellHighlight } from './CellHighlight'
@@ -106,7 +107,7 @@ function PhotoCanvas({ layout, photo, highlight, focus }: PhotoCanvasProps) {
               { transform: [{ rotate: `${90 * quarterTurnCount}deg` }] },
             ]}
           >
-            <Image source={photo.uri} allowDownscaling={false} style={styles.fill} />
+            <Image source={photo.uri} allowDownscaling={false} style={styles.image} />
           </View>
           {highlight && (
             <CellHighlight
@@ -125,6 +126,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   frame: { padding: spacing.control, borderRadius: radii.card, backgroundColor: colors.inset },
   window: { flex: 1, borderRadius: radii.md, overflow: 'hidden' },
   fill: { flex: 1 },
+  // A transparent image is read on white.
+  image: { flex: 1, backgroundColor: palette.white },
   centred: { alignItems: 'center', justifyContent: 'center' },
   photo: { pointerEvents: 'none' },
 }))

@@ -12,7 +12,7 @@ jest.mock('expo-image-picker', () => ({
 }))
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { WEBP: 'webp' },
 }))
 
 const PICKER_RESULT = { canceled: false, assets: [{ uri: 'file:///picked.heic', width: 0, height: 0 }] }
@@ -35,19 +35,19 @@ function mockDecodedSize(decodedSize) {
 }
 
 function createCachedImage() {
-  const file = new File(Paths.cache, 'encoded.jpg')
+  const file = new File(Paths.cache, 'encoded.webp')
   file.write('pixels')
   return { uri: file.uri, width: 800, height: 600 }
 }
 
-test('a camera photo becomes a JPEG with a longest side of 3000 pixels', async () => {
+test('a camera photo becomes a WebP with a longest side of 3000 pixels', async () => {
   jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: true })
   jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValue(PICKER_RESULT)
   mockDecodedSize({ width: 6000, height: 8000 })
 
   const result = await expoImageSource.pickImage('camera')
 
-  expect(result).toEqual({ kind: 'picked', image: { uri: 'file:///encoded.jpeg', width: 2250, height: 3000 } })
+  expect(result).toEqual({ kind: 'picked', image: { uri: 'file:///encoded.webp', width: 2250, height: 3000 } })
 })
 
 test('a small gallery image is re-encoded at its own size', async () => {
@@ -56,7 +56,7 @@ test('a small gallery image is re-encoded at its own size', async () => {
 
   const { image } = await expoImageSource.pickImage('gallery')
 
-  expect(image).toEqual({ uri: 'file:///encoded.jpeg', width: 800, height: 600 })
+  expect(image).toEqual({ uri: 'file:///encoded.webp', width: 800, height: 600 })
 })
 
 test('a refused camera permission is a denial', async () => {
@@ -75,7 +75,7 @@ test('a pending result is re-encoded like any other', async () => {
   jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(PICKER_RESULT)
   mockDecodedSize({ width: 800, height: 600 })
 
-  expect((await expoImageSource.takePendingImage()).uri).toBe('file:///encoded.jpeg')
+  expect((await expoImageSource.takePendingImage()).uri).toBe('file:///encoded.webp')
 })
 
 test.each([[null], [{ code: 'ERR', message: 'failed' }], [{ canceled: true, assets: null }]])(
@@ -109,7 +109,7 @@ test('a stored image is in the document directory', async () => {
 
   const uri = await expoImageSource.getStoredImageUri('first')
 
-  expect(uri).toBe('file:///mock/document/scan/first.jpg')
+  expect(uri).toBe('file:///mock/document/scan/first.webp')
 })
 
 test('storing an image deletes the one before', async () => {

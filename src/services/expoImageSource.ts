@@ -2,19 +2,22 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import * as ImagePicker from 'expo-image-picker'
 
-import { calculateUploadSize, type ImageSource, JPEG_QUALITY, type PickedImage } from './imageSource'
+import { calculateUploadSize, type ImageSource, WEBP_QUALITY, type PickedImage } from './imageSource'
 
 // The path is resolved on each use, because an iOS app update moves the document directory.
 const getStorageDirectory = (): Directory => new Directory(Paths.document, 'scan')
-const getStoredFile = (key: string): File => new File(getStorageDirectory(), `${key}.jpg`)
+const getStoredFile = (key: string): File => new File(getStorageDirectory(), `${key}.webp`)
 
-/** Re-encoding converts HEIC, applies the EXIF rotation and drops the location. */
-async function encodeAsJpeg(sourceUri: string): Promise<PickedImage> {
+/**
+ * Re-encoding converts HEIC, applies the EXIF rotation and drops the location. WebP keeps transparency, which Android's
+ * JPEG encoder turns black behind a timetable's black text.
+ */
+async function encodeAsWebp(sourceUri: string): Promise<PickedImage> {
   const context = ImageManipulator.manipulate(sourceUri)
   // The size is read from the decoded image, because the picker's size may be 0 or precede the rotation.
   const decodedImage = await context.renderAsync()
   const resizedImage = await context.resize(calculateUploadSize(decodedImage)).renderAsync()
-  const { uri, width, height } = await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+  const { uri, width, height } = await resizedImage.saveAsync({ format: SaveFormat.WEBP, compress: WEBP_QUALITY })
   for (const nativeObject of [context, decodedImage, resizedImage]) nativeObject.release()
   return { uri, width, height }
 }
@@ -31,13 +34,13 @@ export const expoImageSource: ImageSource = {
 
     const launchPicker = origin === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0]
-    return asset ? { kind: 'picked', image: await encodeAsJpeg(asset.uri) } : { kind: 'cancelled' }
+    return asset ? { kind: 'picked', image: await encodeAsWebp(asset.uri) } : { kind: 'cancelled' }
   },
 
   async takePendingImage() {
     const result = await ImagePicker.getPendingResultAsync()
     const asset = result && 'assets' in result ? result.assets?.[0] : undefined
-    return asset ? encodeAsJpeg(asset.uri) : null
+    return asset ? encodeAsWebp(asset.uri) : null
   },
 
   // `fetch` reports no upload progress.
@@ -45,7 +48,7 @@ export const expoImageSource: ImageSource = {
     new File(image.uri).upload(url, {
       ...options,
       uploadType: UploadType.MULTIPART,
-      mimeType: 'image/jpeg',
+      mimeType: 'image/webp',
       // An iOS background session waits for a connection instead of failing.
       sessionType: 'foreground',
       onProgress: ({ bytesSent, totalBytes }) => onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),

@@ -1,6 +1,6 @@
 export type ImageOrigin = 'camera' | 'gallery'
 
-/** An upright JPEG in temporary storage, with no side above `MAX_SIDE_PIXELS`. */
+/** An upright WebP in temporary storage, with no side above `MAX_SIDE_PIXELS`. */
 export type PickedImage = { uri: string; width: number; height: number }
 
 export type ImagePickResult = { kind: 'picked'; image: PickedImage } | { kind: 'cancelled' } | { kind: 'denied' }
@@ -29,7 +29,7 @@ export type ImageSource = {
 
 /** The server's working size, so shrinking to it costs no legibility. */
 export const MAX_SIDE_PIXELS = 3000
-export const JPEG_QUALITY = 0.92
+export const WEBP_QUALITY = 0.92
 
 export function calculateUploadSize({ width, height }: Omit<PickedImage, 'uri'>): Omit<PickedImage, 'uri'> {
   const scale = Math.min(1, MAX_SIDE_PIXELS / Math.max(width, height))
