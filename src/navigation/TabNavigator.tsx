@@ -1,6 +1,6 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 
-import { usePendingImageRouting } from '../scan/usePendingImageRouting'
+import { useInterruptedScanRouting } from '../scan/useInterruptedScanRouting'
 import { AttendanceScreen } from '../screens/AttendanceScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
 import { TimetableScreen } from '../screens/TimetableScreen'
@@ -20,7 +20,7 @@ function createTabOptions(icon: 'today' | 'calendar' | 'stats-chart' | 'settings
 
 export function TabNavigator() {
   useNotificationRouting()
-  usePendingImageRouting()
+  useInterruptedScanRouting()
 
   return (
     <Tab.Navigator

@@ -9,7 +9,7 @@ import { Icon } from '../ui/Icon'
 import { ProgressBar } from '../ui/ProgressBar'
 import { Text } from '../ui/Text'
 import { useAnnouncement } from '../ui/useAnnouncement'
-import type { ScanProgress } from './recognizeImage'
+import type { ScanProgress } from './scanRequests'
 import { ScanningPhoto } from './ScanningPhoto'
 
 type StepProps = { title: string; status: 'waiting' | 'running' | 'done'; detail?: string; children?: ReactNode }

@@ -5,13 +5,14 @@ import type { OwnerType } from '../api/generated/types.gen'
 import type { ImageOrigin, PickedImage } from '../services/imageSource'
 import { useServices } from '../services/ServicesContext'
 import { useUserSession } from '../sync/UserSessionContext'
-import { recognizeImage, type ScanOutcome, type ScanProgress } from './recognizeImage'
+import { deleteRunningScan, writeRunningScan } from './runningScan'
 import {
   describeScanRequestError,
   FAILURE_BY_SCAN_ERROR,
   type ScanFailure,
   UNOPENABLE_IMAGE_FAILURE,
 } from './scanFailure'
+import { type ScanOutcome, type ScanProgress, uploadScan, waitForScan } from './scanRequests'
 
 export type ScanState =
   | { phase: 'capturing'; openOrigin?: ImageOrigin; deniedOrigin?: ImageOrigin }
@@ -23,14 +24,15 @@ export type RecognizedScan = Extract<ScanOutcome, { kind: 'recognized' }> & { im
 type ScanFlow = {
   state: ScanState
   pickAndScanImage(origin: ImageOrigin): Promise<void>
-  scanImage(image: PickedImage): Promise<void>
+  /** With `runningScanId`, `image` is uploaded already. */
+  scanImage(image: PickedImage, runningScanId?: string): Promise<void>
   /** Cancels the running scan, if any, and returns to capturing. */
   resetScan(): void
 }
 
 export function useScanFlow(target: OwnerType, onRecognized: (scan: RecognizedScan) => void): ScanFlow {
   const { apiBaseUrl, imageSource, reportError } = useServices()
-  const { client, authorize } = useUserSession()
+  const { client, authorize, localDocuments } = useUserSession()
   const [state, setState] = useState<ScanState>({ phase: 'capturing' })
   const abortController = useRef<AbortController | null>(null)
   useEffect(() => () => abortController.current?.abort(), [])
@@ -41,16 +43,24 @@ export function useScanFlow(target: OwnerType, onRecognized: (scan: RecognizedSc
     return abortController.current.signal
   }
 
-  async function scanImage(image: PickedImage): Promise<void> {
+  async function scanImage(image: PickedImage, runningScanId?: string): Promise<void> {
     const signal = startAttempt()
-    function onProgress(progress: ScanProgress): void {
+    function showProgress(progress: ScanProgress): void {
       if (!signal.aborted) setState({ ...progress, image })
     }
 
-    onProgress({ phase: 'uploading', sentFraction: 0 })
+    function uploadImage(): Promise<string> {
+      const onProgress = (sentFraction: number): void => showProgress({ phase: 'uploading', sentFraction })
+      onProgress(0)
+      const server = { apiBaseUrl, authorize, uploadImage: imageSource.uploadImage }
+      return uploadScan(server, { image, target, signal, onProgress })
+    }
+
     try {
-      const server = { apiBaseUrl, client, authorize, uploadImage: imageSource.uploadImage }
-      const outcome = await recognizeImage(server, { image, target, signal, onProgress })
+      const scanId = runningScanId ?? (await uploadImage())
+      showProgress({ phase: 'analysing' })
+      await writeRunningScan(localDocuments, { scanId, image }).catch(reportError)
+      const outcome = await waitForScan(client, scanId, signal)
       if (!outcome) return
       if (outcome.kind === 'failed') {
         setState({ phase: 'failed', failure: FAILURE_BY_SCAN_ERROR[outcome.error], image })
@@ -63,6 +73,8 @@ export function useScanFlow(target: OwnerType, onRecognized: (scan: RecognizedSc
       if (signal.aborted) return
       if (!isRequestFailure(error)) reportError(error)
       setState({ phase: 'failed', failure: describeScanRequestError(error), image })
+    } finally {
+      deleteRunningScan(localDocuments).catch(reportError)
     }
   }
 

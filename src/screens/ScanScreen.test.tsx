@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { createTestImageSource, TEST_IMAGE } from '../testing/createTestImageSource'
 import { createFixedConnectivity } from '../testing/createTestServices'
 import { buildStudentData } from '../testing/factories'
+import { createMemoryKeyValueStore } from '../testing/memoryStores'
 import { mockApi, replyWithJson } from '../testing/mockApi'
 import { advanceTime, pressByRole, renderApp } from '../testing/renderApp'
 import { buildScanJob, buildScannedSlot, SCAN_ID } from '../testing/scanFactories'
@@ -12,10 +13,10 @@ const acceptUpload = async () => ({ status: 202, body: JSON.stringify(buildScanJ
 const refuseUpload = (status, code) => async () => ({ status, body: JSON.stringify({ code, message: code }) })
 const mockJob = (fields) => mockApi({ 'GET /scans': () => replyWithJson(buildScanJob(fields)) })
 
-function launchApp(imageSourceOverrides = {}, isOnline = true) {
+function launchApp(imageSourceOverrides = {}, isOnline = true, keyValueStore = createMemoryKeyValueStore()) {
   const imageSource = createTestImageSource({ uploadImage: acceptUpload, ...imageSourceOverrides })
   const data = buildStudentData({ account: { role: 'maintainer' } })
-  return renderApp({ data, services: { imageSource, connectivity: createFixedConnectivity(isOnline) } })
+  return renderApp({ data, services: { imageSource, keyValueStore, connectivity: createFixedConnectivity(isOnline) } })
 }
 
 async function openScan(imageSourceOverrides, isOnline) {
@@ -170,4 +171,35 @@ test('a photo taken while Android had ended the app is scanned at launch', async
   await advanceTime(1000)
 
   expect(screen.getByText('Check your timetable')).toBeOnTheScreen()
+})
+
+describe('after a restart', () => {
+  /** Unmounting cancels a scan, which killing the app does not, so the storage is copied first. */
+  async function restartApp({ keyValueStore }, imageSourceOverrides) {
+    const copiedStore = createMemoryKeyValueStore()
+    await copiedStore.multiSet(await keyValueStore.multiGet(await keyValueStore.getAllKeys()))
+    screen.unmount()
+    mockJob(REVIEW_JOB)
+    await launchApp(imageSourceOverrides, true, copiedStore)
+    await advanceTime(1000)
+  }
+
+  test('a scan that was being analysed reaches review without a second upload', async () => {
+    const { services } = await takePhoto()
+    const uploadImage = jest.fn()
+
+    await restartApp(services, { uploadImage })
+
+    expect(screen.getByText('Check your timetable')).toBeOnTheScreen()
+    expect(uploadImage).not.toHaveBeenCalled()
+  })
+
+  test('a scan that had reached review is not run again', async () => {
+    mockJob(REVIEW_JOB)
+    const { services } = await takePhoto()
+
+    await restartApp(services)
+
+    expect(screen.queryByText('Check your timetable')).toBeNull()
+  })
 })

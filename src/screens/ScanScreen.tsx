@@ -26,11 +26,11 @@ export function ScanScreen({ navigation, route }: StackScreenProps<'Scan'>) {
   const { replaceDraft } = useStoredDraft('scan')
   const { state, pickAndScanImage, scanImage, resetScan } = useScanFlow(timetable.ownerType, openReview)
 
-  const pendingImage = route.params?.image
-  const scanPendingImage = useEffectEvent(scanImage)
+  const interruptedScan = route.params
+  const resumeScan = useEffectEvent(scanImage)
   useEffect(() => {
-    if (pendingImage) void scanPendingImage(pendingImage)
-  }, [pendingImage])
+    if (interruptedScan) void resumeScan(interruptedScan.image, interruptedScan.scanId)
+  }, [interruptedScan])
 
   function openReview({ scanId, slots, image }: RecognizedScan): void {
     const scan = { id: scanId, photoWidth: image.width, photoHeight: image.height }

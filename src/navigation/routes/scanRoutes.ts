@@ -4,8 +4,8 @@ import type { PickedImage } from '../../services/imageSource'
 
 export type ScanParams = {
   ManualEntry: undefined
-  /** With `image`, the upload starts at once. */
-  Scan: { image: PickedImage } | undefined
+  /** With `image`, the upload starts at once. With `scanId` too, that job's analysis is resumed. */
+  Scan: { image: PickedImage; scanId?: string } | undefined
   ScanReview: undefined
 }
 

@@ -16,19 +16,19 @@ export type ScanOutcome =
 
 type ScanServer = {
   apiBaseUrl: string
-  client: ApiClient
   authorize: Authorizer
   uploadImage: ImageSource['uploadImage']
 }
 
-type ScanRequest = {
+type UploadRequest = {
   image: PickedImage
   target: OwnerType
   signal: AbortSignal
-  onProgress(progress: ScanProgress): void
+  onProgress(sentFraction: number): void
 }
 
-async function createJob(server: ScanServer, { image, target, signal, onProgress }: ScanRequest): Promise<ScanJob> {
+/** Resolves to the id of the job that analyses `image`. */
+export function uploadScan(server: ScanServer, { image, target, signal, onProgress }: UploadRequest): Promise<string> {
   return server.authorize(async (accessToken) => {
     const { status, body } = await server
       .uploadImage(image, {
@@ -37,7 +37,7 @@ async function createJob(server: ScanServer, { image, target, signal, onProgress
         parameters: { target },
         headers: { Authorization: `Bearer ${accessToken}` },
         signal,
-        onProgress: (sentFraction) => onProgress({ phase: 'uploading', sentFraction }),
+        onProgress,
       })
       .catch((cause: unknown) => {
         throw new NetworkError('The image upload got no reply', { cause })
@@ -45,7 +45,7 @@ async function createJob(server: ScanServer, { image, target, signal, onProgress
     const json = parseJson(body)
     const job = zScanJob.safeParse(json).data
     if (!job) throw createResponseError(status, zApiError.safeParse(json).data)
-    return job
+    return job.id
   })
 }
 
@@ -58,19 +58,19 @@ function parseJson(text: string): unknown {
   }
 }
 
-const isRunning = ({ status }: ScanJob): boolean => status === 'uploading' || status === 'analysing'
+const isRunning = (job: ScanJob | null): boolean => !job || job.status === 'uploading' || job.status === 'analysing'
 
 /** Returns the job's last known state once it has finished, `SCAN_TIMEOUT_MS` has passed or `signal` has aborted. */
-async function pollJob(client: ApiClient, createdJob: ScanJob, signal: AbortSignal): Promise<ScanJob> {
+async function pollJob(client: ApiClient, scanId: string, signal: AbortSignal): Promise<ScanJob | null> {
   const deadline = Date.now() + SCAN_TIMEOUT_MS
-  let job = createdJob
+  let job: ScanJob | null = null
   let isLastAttempt = false
   while (isRunning(job) && !isLastAttempt && !signal.aborted) {
     await new Promise<void>((resolve) => setTimeout(resolve, POLL_INTERVAL_MS))
     // One request starts after the deadline, so that a job that finished while the app was suspended is not lost.
     isLastAttempt = Date.now() >= deadline
     try {
-      job = await getScan({ client, path: { scanId: job.id } })
+      job = await getScan({ client, path: { scanId } })
     } catch (error) {
       if (isLastAttempt || isRefusal(error) || error instanceof SessionEndedError) throw error
     }
@@ -78,17 +78,13 @@ async function pollJob(client: ApiClient, createdJob: ScanJob, signal: AbortSign
   return job
 }
 
-/** Uploads the image and waits for its slots. After `signal` aborts, it deletes the job and resolves to null. */
-export async function recognizeImage(server: ScanServer, request: ScanRequest): Promise<ScanOutcome | null> {
-  const { client } = server
-  const createdJob = await createJob(server, request)
-  request.onProgress({ phase: 'analysing' })
-  const job = await pollJob(client, createdJob, request.signal)
-
-  if (request.signal.aborted) {
-    await cancelScan({ client, path: { scanId: job.id } })
+/** Waits for the job's slots. After `signal` aborts, it deletes the job and resolves to null. */
+export async function waitForScan(client: ApiClient, scanId: string, signal: AbortSignal): Promise<ScanOutcome | null> {
+  const job = await pollJob(client, scanId, signal)
+  if (signal.aborted) {
+    await cancelScan({ client, path: { scanId } })
     return null
   }
-  if (job.resultJson) return { kind: 'recognized', scanId: job.id, slots: job.resultJson.slots }
-  return { kind: 'failed', error: job.error ?? 'timeout' }
+  if (job?.resultJson) return { kind: 'recognized', scanId, slots: job.resultJson.slots }
+  return { kind: 'failed', error: job?.error ?? 'timeout' }
 }
