@@ -4,7 +4,7 @@ import type { ApiError, ErrorCode } from './generated/types.gen'
 
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.'
 
-const MESSAGE_BY_CODE: Record<ErrorCode, string> = {
+export const MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   invalid_input: "Something you entered isn't valid. Check it and try again.",
   not_authenticated: 'Please sign in again.',
   invalid_credentials: "That email and password don't match. Try again, or sign in with a code.",

@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react'
 
-import { describeError } from '../api/describeError'
+import { describeError, MESSAGE_BY_CODE } from '../api/describeError'
 import { hasErrorCode, isRequestFailure } from '../api/errors'
 import { saveTimetable } from '../api/generated/sdk.gen'
 import type { Timetable, TimetableEditRequest } from '../api/generated/types.gen'
 import { useServices } from '../services/ServicesContext'
+import { applyTimetableEdit } from '../sync/applyPendingWrites'
 import { useEnqueueWrites } from '../sync/useEnqueueWrites'
 import { useIsOnline } from '../sync/useIsOnline'
 import { useStudentData, useUserSession } from '../sync/UserSessionContext'
@@ -12,6 +13,7 @@ import { useServerMutation } from '../sync/useServerMutation'
 import { useToday } from '../time/useClock'
 import { selectTimetable } from './schedule'
 import { buildTimetableEdit, type TimetableDraft } from './timetableDraft'
+import { findExceededLimit } from './timetableLimits'
 import { useAcknowledgeTimetable } from './useAcknowledgedTimetable'
 
 /** Builds a save on top of `timetable`. New ids must come from `createUuid`, which repeats them on a retry. */
@@ -28,7 +30,7 @@ export type TimetablePublisher = ReturnType<typeof usePublishTimetable>
  * Saves edits of the followed timetable. A section's save names the version that the editor last saw, and never one
  * that polling brought meanwhile. A personal timetable's save is queued. Both resolve to whether they succeeded.
  */
-export function usePublishTimetable(initialBase?: Timetable) {
+export function usePublishTimetable() {
   const { device } = useServices()
   const { sync } = useUserSession()
   const currentTimetable = useStudentData(selectTimetable)
@@ -36,8 +38,9 @@ export function usePublishTimetable(initialBase?: Timetable) {
   const isOnline = useIsOnline()
   const enqueueWrites = useEnqueueWrites()
   const acknowledgeTimetable = useAcknowledgeTimetable()
-  const [seenTimetable, setSeenTimetable] = useState(initialBase ?? currentTimetable)
+  const [seenTimetable, setSeenTimetable] = useState(currentTimetable)
   const [conflict, setConflict] = useState<VersionConflict | null>(null)
+  const [limitMessage, setLimitMessage] = useState<string | null>(null)
   // After a lost reply the server recognises the retry only if it carries the same ids.
   const issuedUuids = useRef<string[]>([])
   const mutation = useServerMutation((client, body: TimetableEditRequest) =>
@@ -71,15 +74,20 @@ export function usePublishTimetable(initialBase?: Timetable) {
     }
   }
 
+  async function enqueuePersonalEdit(buildEdit: Builder<TimetableEdit>): Promise<boolean> {
+    const timetable = selectTimetable(sync.requireData())
+    const edit = { ...buildEdit(timetable, device.createUuid), baseVersion: null }
+    // The server would refuse the edit only after its form has closed and its draft is gone.
+    const exceededLimit = findExceededLimit(applyTimetableEdit(timetable, edit), today)
+    setLimitMessage(exceededLimit && MESSAGE_BY_CODE[exceededLimit])
+    if (exceededLimit) return false
+    return enqueueWrites(() => [{ kind: 'personalTimetable', timetableId: timetable.id, edit }])
+  }
+
   async function publishEdit(buildEdit: Builder<TimetableEdit>): Promise<boolean> {
     setConflict(null)
     if (needsConnection) return false
-    if (!isPersonal) return publishToSection(buildEdit)
-    return enqueueWrites((data) => {
-      const timetable = selectTimetable(data)
-      const edit = { ...buildEdit(timetable, device.createUuid), baseVersion: null }
-      return [{ kind: 'personalTimetable', timetableId: timetable.id, edit }]
-    })
+    return isPersonal ? enqueuePersonalEdit(buildEdit) : publishToSection(buildEdit)
   }
 
   function publishDraft(buildDraft: Builder<TimetableDraft>, { scanId }: { scanId?: string } = {}): Promise<boolean> {
@@ -92,7 +100,7 @@ export function usePublishTimetable(initialBase?: Timetable) {
   return {
     baseTimetable: isPersonal ? currentTimetable : seenTimetable,
     isPublishing: mutation.isPending,
-    errorMessage: mutation.error && describeError(mutation.error),
+    errorMessage: mutation.error ? describeError(mutation.error) : limitMessage,
     needsConnection,
     conflict,
     dismissConflict: () => setConflict(null),
