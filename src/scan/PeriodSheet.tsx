@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { FormSheet } from '../timetable/FormSheet'
+import { FormSheet } from '../ui/FormSheet'
 import { timeRangeSchema } from '../timetable/slotFormValues'
 import type { TimeRange } from '../timetable/slots'
 import { TimeRangeFields } from '../timetable/TimeRangeFields'

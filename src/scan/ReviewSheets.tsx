@@ -1,6 +1,6 @@
-import { SlotFormSheet } from '../timetable/SlotFormSheet'
 import type { TimetableDraft } from '../timetable/timetableDraft'
 import type { TimetablePublisher } from '../timetable/usePublishTimetable'
+import { NewRowSheet } from './NewRowSheet'
 import { PeriodSheet } from './PeriodSheet'
 import { type ReviewDraft, toTimetableDraft } from './reviewDraft'
 import { PhotoSheet } from './ReviewPhoto'
@@ -41,7 +41,7 @@ export function ReviewSheets({ editor, draft, photo, publisher, onSaved }: Revie
       )
     case 'newRow':
       return (
-        <SlotFormSheet
+        <NewRowSheet
           draft={toTimetableDraft(timetable, draft)}
           weekday={sheet.weekday}
           hasTermStart={timetable.termStart !== null}
@@ -83,7 +83,15 @@ export function ReviewSheets({ editor, draft, photo, publisher, onSaved }: Revie
         )
       )
     case 'save':
-      return <SaveSheet draft={draft} publisher={publisher} onSaved={onSaved} onClose={closeSheet} />
+      return (
+        <SaveSheet
+          draft={draft}
+          publisher={publisher}
+          onMatchSubject={editor.matchSubject}
+          onSaved={onSaved}
+          onClose={closeSheet}
+        />
+      )
     default:
       return null
   }

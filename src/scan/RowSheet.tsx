@@ -2,7 +2,7 @@ import { useStore } from '@tanstack/react-form'
 import { useState } from 'react'
 
 import type { Timetable } from '../api/generated/types.gen'
-import { FormSheet } from '../timetable/FormSheet'
+import { FormSheet } from '../ui/FormSheet'
 import { SlotFormFields } from '../timetable/SlotFormFields'
 import { getSlotFormValues, type SlotFormValues } from '../timetable/slotFormValues'
 import { useSlotForm } from '../timetable/useSlotForm'

@@ -16,8 +16,11 @@ import { RowGroup } from '../ui/RowGroup'
 import { SectionLabel } from '../ui/SectionLabel'
 import { Sheet } from '../ui/Sheet'
 import { buildDraftToSave, type SaveMode } from './draftToSave'
-import { rebaseDraft, type ReviewDraft } from './reviewDraft'
+import { rebaseDraft } from './rebaseDraft'
+import type { ReviewDraft } from './reviewDraft'
 import { countDoubtfulRows } from './reviewText'
+import { SubjectReplacementList } from './SubjectReplacementList'
+import { listSubjectReplacements, type SubjectReplacement } from './subjectReplacements'
 
 const MODE_OPTIONS: { mode: SaveMode; title: string; description: string }[] = [
   { mode: 'replace', title: 'Replace the timetable', description: 'The photo shows the whole week' },
@@ -27,11 +30,12 @@ const MODE_OPTIONS: { mode: SaveMode; title: string; description: string }[] = [
 type SaveSheetProps = {
   draft: ReviewDraft
   publisher: TimetablePublisher
+  onMatchSubject(replacement: SubjectReplacement): void
   onSaved(savedDraft: TimetableDraft): void
   onClose(): void
 }
 
-export function SaveSheet({ draft, publisher, onSaved, onClose }: SaveSheetProps) {
+export function SaveSheet({ draft, publisher, onMatchSubject, onSaved, onClose }: SaveSheetProps) {
   const today = useToday()
   const [mode, setMode] = useState<SaveMode>('replace')
   const { baseTimetable, isPublishing, needsConnection } = publisher
@@ -88,6 +92,11 @@ export function SaveSheet({ draft, publisher, onSaved, onClose }: SaveSheetProps
           ))}
         </RowGroup>
       )}
+      <SubjectReplacementList
+        replacements={listSubjectReplacements(storedDraft, draftToSave)}
+        disabled={isPublishing}
+        onMatch={onMatchSubject}
+      />
       {warnings.length > 0 && <Banner tone="warning" icon="alert-circle-outline" message={warnings.join('\n')} />}
       <SectionLabel title={summarizeChanges(changes) || 'No class changes'} />
       <TimetableChangeList changes={changes} />

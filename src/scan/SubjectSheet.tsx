@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { joinDetails } from '../common/text'
 import { useServices } from '../services/ServicesContext'
 import { pickFreeColour } from '../timetable/draftEditing'
-import { FormSheet } from '../timetable/FormSheet'
+import { FormSheet } from '../ui/FormSheet'
 import { Button } from '../ui/Button'
 import { ColourPicker } from '../ui/ColourPicker'
 import { Field } from '../ui/Field'
@@ -13,6 +13,7 @@ import { RowGroup } from '../ui/RowGroup'
 import { SubjectStripe } from '../ui/SubjectStripe'
 import { SwitchRow } from '../ui/SwitchRow'
 import { TextField } from '../ui/TextField'
+import { toTextFieldProps } from '../ui/toTextFieldProps'
 import { CellPhoto } from './CellPhoto'
 import { describeRows, describeScannedName } from './reviewText'
 import type { ReviewSubject, SubjectEdit } from './subjectEditing'
@@ -87,10 +88,8 @@ export function SubjectSheet({ source, subjects, photo, onSubmit, onClose }: Sub
             autoCapitalize="words"
             autoCorrect={false}
             returnKeyType="done"
-            value={field.state.value}
-            error={field.state.meta.errors[0]?.message}
             hint={target ? `Its classes become ${target.subject.name}.` : 'Changes on every day.'}
-            onChangeText={field.handleChange}
+            {...toTextFieldProps(field)}
           />
         )}
       </form.Field>

@@ -43,6 +43,33 @@ test("a new lab that shares its lecture's code does not become the lecture", () 
   expect(draft.rows.map(({ subjectId }) => subjectId === lecture.id)).toEqual([false, true])
 })
 
+test('a stored lab without a code is not matched to the lecture that has the scanned code', () => {
+  const lecture = buildSubject({ id: 'lecture', name: 'Physics', code: 'PH101' })
+  const lab = buildSubject({ id: 'lab', name: 'Physics Lab' })
+
+  const draft = buildScanDraft(
+    [
+      { subject: 'Physics Lab', code: 'PH101' },
+      { subject: 'Physics', code: 'PH101' },
+    ],
+    buildTimetable({ subjects: [lecture, lab] }),
+  )
+
+  expect(draft.rows.map(({ subjectId }) => subjectId)).toEqual(['lab', 'lecture'])
+})
+
+test.each([
+  ['PE-I-BS', 'PE-1-BS', 0],
+  ['OS Lab', '0S Iab', 0],
+  ['Maths I', 'Maths II', 1],
+  ['CS201', 'CS202', 1],
+  ['ML', 'MI', 1],
+])('with %s stored, scanning %s makes %i new subjects', (name, subject, expectedCount) => {
+  const draft = buildScanDraft([{ subject }], buildTimetable({ subjects: [buildSubject({ name })] }))
+
+  expect(draft.subjects).toHaveLength(expectedCount)
+})
+
 test('text above 60 characters is truncated and flagged, so that the draft can be stored', () => {
   const draft = reviewDraftSchema.parse(buildScanDraft([{ subject: 'x'.repeat(80) }]))
 

@@ -1,8 +1,7 @@
 import type { ScannedSlot, Subject, Timetable } from '../api/generated/types.gen'
 import { zSubject } from '../api/generated/zod.gen'
-import { normalizeName } from '../common/text'
 import { createSubject, findSubjectByName } from '../timetable/draftEditing'
-import { findMatchingSubject } from '../timetable/rescanMatching'
+import { findMatchingSubject, findMisreadSubject, isSameSubject } from '../timetable/rescanMatching'
 import { listSubjects } from '../timetable/subjects'
 import type { ReviewDraft, ReviewRow } from './reviewDraft'
 
@@ -22,15 +21,10 @@ function truncateSlotText(slot: ScannedSlot): ScannedSlot {
   return truncatedSlot
 }
 
-/** Slots with one name are one subject, unless their codes differ. */
 function groupBySubject(slots: ScannedSlot[]): ScannedSubject[] {
   const subjects: ScannedSubject[] = []
   for (const slot of slots) {
-    const subject = subjects.find(
-      ({ name, code }) =>
-        normalizeName(name) === normalizeName(slot.subject) &&
-        (!code || !slot.code || normalizeName(code) === normalizeName(slot.code)),
-    )
+    const subject = subjects.find((candidate) => isSameSubject(candidate, { name: slot.subject, code: slot.code }))
     if (subject) {
       subject.slots.push(slot)
       subject.code ??= slot.code
@@ -43,15 +37,15 @@ function groupBySubject(slots: ScannedSlot[]): ScannedSubject[] {
 
 /** A lecture and its lab often share a code, so a code matches one scanned subject only: its namesake, if any. */
 function matchSubjects(timetable: Timetable, scannedSubjects: ScannedSubject[]): Map<ScannedSubject, Subject> {
-  const hasNamesake = ({ name }: ScannedSubject): boolean => findSubjectByName(timetable.subjects, name) !== undefined
-  const namesakesFirst = [...scannedSubjects].sort(
-    (first, second) => Number(hasNamesake(second)) - Number(hasNamesake(first)),
-  )
+  const namesakes = scannedSubjects.map(({ name }) => findSubjectByName(timetable.subjects, name))
   const matches = new Map<ScannedSubject, Subject>()
-  for (const scanned of namesakesFirst) {
+  for (const scanned of scannedSubjects) {
     const candidate = findMatchingSubject(timetable, scanned)
-    const isTaken = candidate !== null && [...matches.values()].includes(candidate)
-    const match = isTaken ? findMatchingSubject(timetable, { name: scanned.name, code: null }) : candidate
+    const isTaken = candidate !== null && [...namesakes, ...matches.values()].includes(candidate)
+    const isOwnNamesake = candidate !== null && isSameSubject(candidate, scanned)
+    const match =
+      (isTaken && !isOwnNamesake ? findMatchingSubject(timetable, { name: scanned.name, code: null }) : candidate) ??
+      findMisreadSubject(timetable, scanned.name)
     if (match) matches.set(scanned, match)
   }
   return matches
@@ -68,6 +62,7 @@ export function createScanDraft(
   const draft: ReviewDraft = {
     timetableId: timetable.id,
     baseRows: [],
+    baseSubjectIds: timetable.subjects.map(({ id }) => id),
     scan,
     quarterTurnCount: 0,
     subjects: [],

@@ -45,6 +45,12 @@ test('adding a class that is already there updates it', () => {
   expect(listSavedSlots(draft, 'add')).toMatchObject([{ id: slot.id, room: 'Lab 2' }])
 })
 
+test('adding a class that overlaps a stored one of its subject updates it', () => {
+  const draft = buildScanDraft([{ start: '10:30', end: '11:30' }], timetable)
+
+  expect(listSavedSlots(draft, 'add')).toMatchObject([{ id: slot.id, start: '10:30' }])
+})
+
 test('a class deleted and typed again by hand keeps its id', () => {
   const draft = createManualDraft(timetable)
   const retypedDraft = { ...draft, rows: [{ ...draft.rows[0], id: randomUUID() }] }

@@ -1,6 +1,6 @@
 import type { Timetable } from '../api/generated/types.gen'
-import { normalizeName } from '../common/text'
 import type { LocalDate } from '../time/calendar'
+import { doSlotsOverlap } from '../timetable/overlaps'
 import { matchSlots } from '../timetable/rescanMatching'
 import { indexSubjects } from '../timetable/subjects'
 import { createDraft, type DraftSlot, type TimetableDraft } from '../timetable/timetableDraft'
@@ -22,12 +22,11 @@ function replaceSlots(timetable: Timetable, slots: DraftSlot[], today: LocalDate
   return [...keptSlots, ...matchSlots(remainder, newSlots, today)]
 }
 
-/** Keeps every stored slot, except that a class that is already in the timetable is updated and not doubled. */
+/** Keeps every stored slot, except one that an added class of the same subject overlaps: that is the same class. */
 function addSlots(timetable: Timetable, slots: DraftSlot[], today: LocalDate): DraftSlot[] {
-  const toKey = ({ weekday, start, subjectId, group }: DraftSlot): string =>
-    [weekday, start, subjectId, normalizeName(group ?? '')].join()
-  const addedKeys = new Set(slots.map(toKey))
-  const otherSlots = createDraft(timetable).slots.filter((slot) => !addedKeys.has(toKey(slot)))
+  const otherSlots = createDraft(timetable).slots.filter(
+    (stored) => !slots.some((added) => added.subjectId === stored.subjectId && doSlotsOverlap(added, stored)),
+  )
   return replaceSlots(timetable, [...otherSlots, ...slots], today)
 }
 

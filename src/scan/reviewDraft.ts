@@ -16,6 +16,8 @@ export const reviewDraftSchema = z.object({
   timetableId: z.uuid(),
   /** The stored classes from which manual entry started. A scan starts from none. */
   baseRows: z.array(reviewRowSchema),
+  /** The subjects that were stored when the draft began. */
+  baseSubjectIds: z.array(zSubject.shape.id),
   /** Null in manual entry. Its `id` is also the key of the stored photo. */
   scan: z.object({ id: z.uuid(), photoWidth: z.number(), photoHeight: z.number() }).nullable(),
   /** The clockwise turns that make a sideways photo upright. */
@@ -40,23 +42,13 @@ export function createManualDraft(timetable: Timetable): ReviewDraft {
   return {
     timetableId: timetable.id,
     baseRows: rows,
+    baseSubjectIds: timetable.subjects.map(({ id }) => id),
     scan: null,
     quarterTurnCount: 0,
     subjects: [],
     scannedNames: {},
     rows,
   }
-}
-
-/** Replays a manual draft's edits on `timetable`, so that saving it reverts nothing that was saved meanwhile. */
-export function rebaseDraft(draft: ReviewDraft, timetable: Timetable): ReviewDraft {
-  if (draft.scan) return draft
-  const baseRowById = new Map(draft.baseRows.map((row) => [row.id, row]))
-  const draftIds = new Set(draft.rows.map(({ id }) => id))
-  const { baseRows } = createManualDraft(timetable)
-  const undeletedRows = baseRows.filter(({ id }) => draftIds.has(id) || !baseRowById.has(id))
-  const editedRows = draft.rows.filter((row) => !shallow(row, baseRowById.get(row.id)))
-  return { ...draft, baseRows, rows: editedRows.reduce(putById, undeletedRows) }
 }
 
 export function isTimedRow(row: ReviewRow): row is TimedRow {

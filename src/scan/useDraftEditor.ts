@@ -18,7 +18,8 @@ import {
   type ReviewRow,
   rotatePhoto,
 } from './reviewDraft'
-import { applySubjectEdit, type ReviewSubject, type SubjectEdit, undoMerge } from './subjectEditing'
+import { applySubjectEdit, listReviewSubjects, type ReviewSubject, type SubjectEdit, undoMerge } from './subjectEditing'
+import type { SubjectReplacement } from './subjectReplacements'
 
 export type OpenSheet =
   /** `isStepping` goes on to the next doubtful row. */
@@ -74,6 +75,12 @@ export function useDraftEditor(timetable: Timetable, draft: ReviewDraft, { updat
     showToast({ message: 'Subjects merged', action: { label: 'Undo', onPress: undo } })
   }
 
+  function matchSubject({ newSubject, storedSubject }: SubjectReplacement): void {
+    const source = listReviewSubjects(timetable, draft).find(({ subject }) => subject.id === newSubject.id)
+    const edit = { kind: 'merge', targetId: storedSubject.id, movesAttendance: true } as const
+    if (source) updateDraft((current) => applySubjectEdit(current, source, edit))
+  }
+
   function submitPeriod(period: Period, time: TimeRange, savesAfterwards: boolean): void {
     const nextDraft = setPeriodTime(draft, period.key, time)
     updateDraft(() => nextDraft)
@@ -95,6 +102,7 @@ export function useDraftEditor(timetable: Timetable, draft: ReviewDraft, { updat
     submitRow,
     removeRow,
     submitSubject,
+    matchSubject,
     submitPeriod,
   }
 }

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { openUserDocuments } from '../sync/userSession'
 import { createTestImageSource, TEST_IMAGE } from '../testing/createTestImageSource'
 import { createFixedConnectivity } from '../testing/createTestServices'
-import { buildSlot, buildStudentData, buildTimetable, USER_ID } from '../testing/factories'
+import { buildSlot, buildStudentData, buildSubject, buildTimetable, USER_ID } from '../testing/factories'
 import { createMemoryKeyValueStore } from '../testing/memoryStores'
 import { mockApi, replyWithError, replyWithJson } from '../testing/mockApi'
 import { advanceTime, pressByRole, renderApp } from '../testing/renderApp'
@@ -151,6 +151,26 @@ test('a personal timetable is saved offline, which deletes the draft and its pho
 
   expect(await documents.listNames()).not.toContain('scanDraft')
   expect(await imageSource.getStoredImageUri(SCAN_ID)).toBeNull()
+})
+
+test("a personal timetable's 101st subject is refused before it is queued, and the draft is kept", async () => {
+  const subjects = Array.from({ length: 100 }, (_, index) => buildSubject({ name: `Subject ${index}` }))
+  const timetable = buildTimetable({ ownerType: 'user', ownerId: USER_ID, subjects })
+  const { documents } = await openReview([{}], { timetable, isOnline: false })
+
+  await saveReview()
+
+  expect(screen.getByText('A timetable can hold at most 100 subjects.')).toBeOnTheScreen()
+  expect(await documents.listNames()).toContain('scanDraft')
+})
+
+test('the confirmation matches a new subject to the one whose classes it takes', async () => {
+  await openReview([{ subject: 'OS' }], { timetable: buildTimetable({ slots: [buildSlot()] }) })
+  await pressByRole('button', 'Save timetable')
+
+  await pressByRole('button', 'Same subject: OS is Operating Systems')
+
+  expect(screen.getByText('No class changes')).toBeOnTheScreen()
 })
 
 test('a failed save says so and keeps the draft', async () => {

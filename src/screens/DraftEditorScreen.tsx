@@ -3,7 +3,8 @@ import { useState } from 'react'
 import type { StackScreenProps } from '../navigation/routeParams'
 import { DraftEditor } from '../scan/DraftEditor'
 import { MaintainersOnlyPanel } from '../scan/MaintainersOnlyPanel'
-import { createManualDraft, type DraftUpdate, rebaseDraft } from '../scan/reviewDraft'
+import { rebaseDraft } from '../scan/rebaseDraft'
+import { createManualDraft, type DraftUpdate } from '../scan/reviewDraft'
 import { SavedPanel } from '../scan/SavedPanel'
 import { useStoredDraft } from '../scan/useStoredDraft'
 import { useServices } from '../services/ServicesContext'
@@ -16,8 +17,16 @@ import { EmptyState } from '../ui/EmptyState'
 import { Screen } from '../ui/Screen'
 import { SkeletonRows } from '../ui/SkeletonRows'
 
+type Props = StackScreenProps<'ScanReview' | 'ManualEntry'>
+
 /** The review of a scan, and manual entry, which is the same editor started from the current timetable. */
-export function DraftEditorScreen({ navigation, route }: StackScreenProps<'ScanReview' | 'ManualEntry'>) {
+export function DraftEditorScreen(props: Props) {
+  // A draft belongs to one timetable, so the editor starts again when another maintainer starts a new term.
+  const timetableId = useStudentData(({ account }) => account.timetableId)
+  return <DraftEditorContent key={timetableId} {...props} />
+}
+
+function DraftEditorContent({ navigation, route }: Props) {
   const kind = route.name === 'ScanReview' ? 'scan' : 'manual'
   const { device } = useServices()
   const canEdit = useStudentData(selectCanEditTimetable)

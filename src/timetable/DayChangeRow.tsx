@@ -1,13 +1,11 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import type { Slot } from '../api/generated/types.gen'
 import { joinDetails } from '../common/text'
-import { sizes, spacing } from '../theme/tokens'
 import { useTimeFormat } from '../time/useClock'
-import { Button } from '../ui/Button'
 import { Chip } from '../ui/Chip'
 import { ErrorMessage } from '../ui/ErrorMessage'
+import { IconButton } from '../ui/IconButton'
 import { TimeRow } from '../ui/TimeRow'
 import { ClassChangeSheet } from './ClassChangeSheet'
 import type { Occurrence } from './occurrences'
@@ -48,21 +46,14 @@ export function DayChangeRow({ slot, occurrence }: { slot: Slot; occurrence: Occ
   )
   const closeSheet = (): void => setOpenSheet(null)
 
-  const changeBar = change && (
-    <>
-      <View style={styles.changeBar}>
-        <Chip {...CHANGE_CHIPS[change]} />
-        <Button
-          variant="text"
-          icon="arrow-undo-outline"
-          label="Undo"
-          aria-label={`Undo the change to ${subject.name}`}
-          loading={undoMutation.isPending}
-          onPress={() => (change === 'extra' ? setOpenSheet('remove') : undoMutation.mutate(null))}
-        />
-      </View>
-      {undoMutation.errorMessage ? <ErrorMessage message={undoMutation.errorMessage} /> : null}
-    </>
+  const undoButton = change && (
+    <IconButton
+      filled
+      icon="arrow-undo-outline"
+      label={`Undo the change to ${subject.name}`}
+      disabled={undoMutation.isPending}
+      onPress={() => (change === 'extra' ? setOpenSheet('remove') : undoMutation.mutate(null))}
+    />
   )
 
   return (
@@ -73,24 +64,15 @@ export function DayChangeRow({ slot, occurrence }: { slot: Slot; occurrence: Occ
         colour={subject.colour}
         title={subject.name}
         subtitle={joinDetails(room, group && formatGroup(group), usualDetails && `usually ${usualDetails}`)}
+        trailing={change && <Chip {...CHANGE_CHIPS[change]} />}
+        action={undoButton}
+        chevron={!change}
         onPress={change === 'cancelled' ? undefined : () => setOpenSheet('change')}
       >
-        {changeBar}
+        {undoMutation.errorMessage ? <ErrorMessage message={undoMutation.errorMessage} /> : null}
       </TimeRow>
       {openSheet === 'change' && <ClassChangeSheet slot={slot} occurrence={occurrence} onClose={closeSheet} />}
       {openSheet === 'remove' && <RemoveExtraClassSheet occurrence={occurrence} onClose={closeSheet} />}
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  changeBar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginTop: -spacing.md,
-    marginBottom: -spacing.sm,
-    paddingLeft: sizes.timeColumn + spacing.xl,
-  },
-})

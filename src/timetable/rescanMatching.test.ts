@@ -18,6 +18,13 @@ describe('findMatchingSubject', () => {
   ])('matches %s', (_title, scanned, expected) => {
     expect(findMatchingSubject(timetable, scanned)).toBe(expected)
   })
+
+  test('matches a subject before an alias of the same name', () => {
+    const nutrition = buildSubject({ name: 'CN' })
+    const subjects = [networks, alias, nutrition]
+
+    expect(findMatchingSubject(buildTimetable({ subjects }), { name: 'CN', code: null })).toBe(nutrition)
+  })
 })
 
 describe('matchSlots', () => {
@@ -60,6 +67,10 @@ describe('matchSlots', () => {
 
   test('a stored slot is matched once', () => {
     expect(listMatchedIds([{ id: 'stored' }], [{ start: '08:00' }, {}])).toEqual(['new', 'stored'])
+  })
+
+  test('a current slot is matched before its duplicate that was deleted today', () => {
+    expect(listMatchedIds([{ id: 'deleted', validUntil: MONDAY }, { id: 'current' }], [{}])).toEqual(['current'])
   })
 
   test('an alternate-week class stays one', () => {

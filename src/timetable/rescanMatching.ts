@@ -1,15 +1,28 @@
 import type { Subject, Timetable } from '../api/generated/types.gen'
 import { normalizeName } from '../common/text'
 import { type LocalDate, toMinuteOfDay } from '../time/calendar'
-import { indexSubjects } from './subjects'
+import { indexSubjects, listSubjects } from './subjects'
 import { type DraftSlot, listContinuableSlots, toDraftSlot } from './timetableDraft'
+
+const MIN_MISREAD_NAME_LENGTH = 4
 
 const isSameName = (first: string | null, second: string | null): boolean =>
   normalizeName(first ?? '') === normalizeName(second ?? '')
 
+type SubjectLabel = Pick<Subject, 'name' | 'code'>
+
+/** Folds the characters that recognition confuses, so that "PE-I Lab" and "PE-1 Iab" compare equal. */
+const foldHomoglyphs = (name: string): string => normalizeName(name).replace(/[il|]/g, '1').replace(/o/g, '0')
+
+/** Labels with one name denote one subject, unless their codes differ. */
+export function isSameSubject(first: SubjectLabel, second: SubjectLabel): boolean {
+  return isSameName(first.name, second.name) && (!first.code || !second.code || isSameName(first.code, second.code))
+}
+
 /** Finds the stored subject that a scanned one stands for: by code, then by name. Merged subjects act as aliases. */
-export function findMatchingSubject(timetable: Timetable, scanned: Pick<Subject, 'name' | 'code'>): Subject | null {
-  const { subjects } = timetable
+export function findMatchingSubject(timetable: Timetable, scanned: SubjectLabel): Subject | null {
+  const aliases = timetable.subjects.filter(({ mergedIntoId }) => mergedIntoId !== null)
+  const subjects = [...timetable.subjects.filter((subject) => !aliases.includes(subject)), ...aliases]
   const withSameCode = subjects.filter(({ code }) => code !== null && isSameName(code, scanned.code))
   const hasSameName = ({ name }: Subject): boolean => isSameName(name, scanned.name)
   const match =
@@ -19,6 +32,14 @@ export function findMatchingSubject(timetable: Timetable, scanned: Pick<Subject,
     subjects.find(hasSameName) ??
     subjects.find(({ name, code }) => isSameName(code, scanned.name) || isSameName(name, scanned.code))
   return (match && indexSubjects(timetable).get(match.id)) ?? null
+}
+
+/** Finds a stored subject whose name differs from `name` only in characters that look alike. */
+export function findMisreadSubject(timetable: Timetable, name: string): Subject | null {
+  const key = foldHomoglyphs(name)
+  // In an abbreviation, one such character tells subjects apart: "ML" and "MI".
+  if (key.length < MIN_MISREAD_NAME_LENGTH) return null
+  return listSubjects(timetable).find((subject) => foldHomoglyphs(subject.name) === key) ?? null
 }
 
 type SlotPair = { scanned: DraftSlot; stored: DraftSlot }

@@ -38,10 +38,6 @@ export function listFollowedSlots(schedule: Schedule): Slot[] {
   return listWeeklySlots(schedule.timetable).filter((slot) => includesGroup(schedule, slot.group))
 }
 
-export function isGroupFollowed({ groupKeys }: Schedule, group: string | null): boolean {
-  return group === null || groupKeys === null || groupKeys.has(normalizeName(group))
-}
-
 /** Whether the timetable has groups among which the student has yet to choose. */
 export function needsGroupChoice(schedule: Schedule): boolean {
   return schedule.groupKeys === null && listGroups(schedule.timetable).length > 1

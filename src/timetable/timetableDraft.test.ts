@@ -47,6 +47,29 @@ test('a slot deleted earlier the same day comes back under its id', () => {
   expect(buildEdit(withDeletion, { slots: [slot] }).slots).toEqual([slot])
 })
 
+test('a class deleted and added again on the same day keeps its id', () => {
+  const withDeletion = buildTimetable({ slots: [{ ...slot, validUntil: MONDAY }] })
+
+  expect(buildEdit(withDeletion, { slots: [buildSlot()] }).slots).toEqual([slot])
+})
+
+test('a class moved to another weekday and back on the same day keeps its id', () => {
+  const movedTimetable = applyTimetableEdit(timetable, buildEdit(timetable, { slots: [{ ...slot, weekday: 2 }] }))
+  const [movedSlot] = createDraft(movedTimetable).slots
+
+  const edit = buildEdit(movedTimetable, { slots: [{ ...movedSlot, weekday: 1 }] })
+
+  expect(edit.slots[0]).toEqual(slot)
+})
+
+test('another subject at the time of a deleted class is a new slot', () => {
+  const withDeletion = buildTimetable({ slots: [{ ...slot, validUntil: MONDAY }] })
+
+  const edit = buildEdit(withDeletion, { slots: [buildSlot({ id: 'new', subjectId: 'physics' })] })
+
+  expect(edit.slots).toMatchObject([{ id: 'new', validFrom: MONDAY }])
+})
+
 test('a new subject that no slot uses is not stored', () => {
   expect(buildEdit(timetable, { subjects: [DEFAULT_SUBJECT, buildSubject()] }).subjects).toEqual([])
 })

@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow'
 
 import type { Slot, Subject, Timetable, TimetableEditRequest } from '../api/generated/types.gen'
 import type { LocalDate } from '../time/calendar'
+import { doSlotsOverlap } from './overlaps'
 import { listWeeklySlots } from './slots'
 import { indexSubjects, listSubjects } from './subjects'
 
@@ -24,9 +25,36 @@ export function createDraft(timetable: Timetable): TimetableDraft {
   }
 }
 
-/** Lists the slots that a draft may continue. One deleted today can come back, so that it is not marked twice. */
+/**
+ * Lists the slots that a draft may continue, the current ones first. One deleted today can come back, so that it is
+ * not marked twice.
+ */
 export function listContinuableSlots(timetable: Timetable, today: LocalDate): Slot[] {
-  return timetable.slots.filter((slot) => !slot.isExtra && (slot.validUntil === null || slot.validUntil >= today))
+  const deletedToday = timetable.slots.filter(
+    ({ isExtra, validUntil }) => !isExtra && validUntil !== null && validUntil >= today,
+  )
+  return [...listWeeklySlots(timetable), ...deletedToday]
+}
+
+/** Pairs each of `draftSlots` with the stored slot that it continues: its own, or the same class entered again. */
+function findContinuedSlots(timetable: Timetable, draftSlots: DraftSlot[], today: LocalDate): Map<DraftSlot, Slot> {
+  const unclaimedSlots = new Set(listContinuableSlots(timetable, today))
+  const storedByDraftSlot = new Map<DraftSlot, Slot>()
+
+  function claimSlots(isMatch: (draftSlot: DraftSlot, stored: DraftSlot) => boolean): void {
+    for (const draftSlot of draftSlots.filter((slot) => !storedByDraftSlot.has(slot))) {
+      const stored = [...unclaimedSlots].find(
+        (slot) => slot.weekday === draftSlot.weekday && isMatch(draftSlot, toDraftSlot(timetable, slot)),
+      )
+      if (!stored) continue
+      unclaimedSlots.delete(stored)
+      storedByDraftSlot.set(draftSlot, stored)
+    }
+  }
+
+  claimSlots((draftSlot, stored) => draftSlot.id === stored.id)
+  claimSlots((draftSlot, stored) => draftSlot.subjectId === stored.subjectId && doSlotsOverlap(draftSlot, stored))
+  return storedByDraftSlot
 }
 
 function retireSlot(slot: Slot, today: LocalDate): Slot {
@@ -42,16 +70,16 @@ export function buildTimetableEdit(
   createUuid: () => string,
 ): Pick<TimetableEditRequest, 'subjects' | 'slots'> {
   const storedSlotById = new Map(timetable.slots.map((slot) => [slot.id, slot]))
-  const continuableSlots = new Set(listContinuableSlots(timetable, today))
+  const continuedSlots = findContinuedSlots(timetable, draft.slots, today)
   // The first version applies to all past dates.
   const validFrom = timetable.slots.length === 0 ? null : today
 
   const draftedSlots = draft.slots.map((draftSlot): Slot => {
     const { id, subjectId, weekday, start, end, room, teacher, group, weekParity } = draftSlot
     const fields = { subjectId, weekday, start, end, room, teacher, group, weekParity, validUntil: null }
-    const stored = storedSlotById.get(id)
-    if (stored && continuableSlots.has(stored) && stored.weekday === weekday) return { ...stored, ...fields }
-    return { ...fields, id: stored ? createUuid() : id, validFrom, isExtra: false }
+    const continued = continuedSlots.get(draftSlot)
+    if (continued) return { ...continued, ...fields }
+    return { ...fields, id: storedSlotById.has(id) ? createUuid() : id, validFrom, isExtra: false }
   })
   const draftedIds = new Set(draftedSlots.map(({ id }) => id))
   const retiredSlots = listWeeklySlots(timetable)
@@ -66,7 +94,9 @@ export function buildTimetableEdit(
   return {
     subjects: draft.subjects.filter((subject) => {
       const stored = storedSubjectById.get(subject.id)
-      return stored ? !shallow(stored, subject) : referencedIds.has(subject.id)
+      if (stored) return !shallow(stored, subject)
+      // A new subject that is merged already is stored as an alias, which the next scan matches.
+      return referencedIds.has(subject.id) || subject.mergedIntoId !== null
     }),
     slots: [...draftedSlots.filter((slot) => !shallow(slot, storedSlotById.get(slot.id))), ...retiredSlots],
   }

@@ -1,7 +1,7 @@
 import type { Timetable } from '../api/generated/types.gen'
 import { joinDetails } from '../common/text'
 import type { StudentData } from '../sync/snapshot'
-import { isGroupFollowed, type Schedule } from './schedule'
+import { includesGroup, type Schedule } from './schedule'
 import { formatTermDates } from './termText'
 import { listTimetableChanges, summarizeChanges, type TimetableChange } from './timetableChanges'
 import { createDraft, type TimetableDraft } from './timetableDraft'
@@ -18,7 +18,7 @@ function createFollowedDraft(timetable: Timetable, schedule: Schedule): Timetabl
   return {
     subjects: subjects.filter(({ id }) => !schedule.hiddenSubjectIds.has(id)),
     slots: slots.filter(
-      (slot) => isGroupFollowed(schedule, slot.group) && !schedule.hiddenSubjectIds.has(slot.subjectId),
+      (slot) => includesGroup(schedule, slot.group) && !schedule.hiddenSubjectIds.has(slot.subjectId),
     ),
   }
 }

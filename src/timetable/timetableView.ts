@@ -3,7 +3,7 @@ import { weakMapMemoize } from 'reselect'
 import type { Timetable } from '../api/generated/types.gen'
 import { toMinuteOfDay } from '../time/calendar'
 import type { DaySchedule, Occurrence } from './occurrences'
-import { createSchedule, isGroupFollowed, type Schedule } from './schedule'
+import { createSchedule, includesGroup, type Schedule } from './schedule'
 import { compareByTime, listGroups, listWeeklySlots } from './slots'
 
 const MIN_FREE_MINUTES = 30
@@ -20,7 +20,7 @@ export function hasClasses({ slots }: Timetable): boolean {
 export function hasHiddenClasses(schedule: Schedule): boolean {
   return (
     schedule.hiddenSubjectIds.size > 0 ||
-    listGroups(schedule.timetable).some((group) => !isGroupFollowed(schedule, group))
+    listGroups(schedule.timetable).some((group) => !includesGroup(schedule, group))
   )
 }
 
