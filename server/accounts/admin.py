@@ -4,8 +4,9 @@ from django.contrib import admin
 from django.contrib.admin.forms import AdminAuthenticationForm
 from django.contrib.auth.models import Group
 from django.core.exceptions import ValidationError
+from rest_framework import serializers
 
-from accounts.models import User
+from accounts.serializers import NormalizedEmailField
 from accounts.sign_in import verify_password
 from core.errors import ApiError, ErrorCode
 
@@ -17,8 +18,10 @@ class RateLimitedLoginForm(AdminAuthenticationForm):
         if self.errors:
             return self.cleaned_data
         try:
-            email = User.objects.normalize_email(self.cleaned_data["username"])
+            email = NormalizedEmailField().run_validation(self.cleaned_data["username"])
             self.user_cache = verify_password(email, self.cleaned_data["password"])
+        except serializers.ValidationError as error:
+            raise self.get_invalid_login_error() from error
         except ApiError as error:
             if error.code == ErrorCode.TOO_MANY_ATTEMPTS:
                 raise ValidationError("Too many wrong passwords. Try again later.") from error

@@ -1,3 +1,4 @@
+import unicodedata
 from datetime import timedelta
 from typing import ClassVar
 from uuid import uuid4
@@ -9,6 +10,7 @@ from django.utils import timezone
 
 from core.fields import MAX_NAME_LENGTH
 from core.models import LastWriteWinsModel, UuidModel
+from core.text import remove_format_characters
 
 CODE_LIFETIME = timedelta(minutes=10)
 
@@ -16,7 +18,7 @@ CODE_LIFETIME = timedelta(minutes=10)
 class UserManager(BaseUserManager["User"]):
     @classmethod
     def normalize_email(cls, email: str | None) -> str:
-        return (email or "").strip().lower()
+        return remove_format_characters(unicodedata.normalize("NFKC", email or "")).strip().lower()
 
     def get_by_natural_key(self, username: str | None) -> "User":
         return self.get(email=self.normalize_email(username))

@@ -5,6 +5,7 @@ from attendance.serializers import MAX_LEAD_MINUTES, SubjectPreferenceSerializer
 from campuses.models import Role
 from core.fields import NameField, TimestampField
 from core.serializers import CamelCaseSerializer
+from core.text import remove_format_characters
 from timetables.serializers import EnrollmentSerializer
 
 MAX_PASSWORD_LENGTH = 128
@@ -15,7 +16,19 @@ class NormalizedEmailField(serializers.EmailField):
         super().__init__(max_length=254)
 
     def to_internal_value(self, data: str) -> str:
-        return User.objects.normalize_email(super().to_internal_value(data))
+        email = User.objects.normalize_email(super().to_internal_value(data))
+        # Many spellings of a non-ASCII domain reach one mailbox, and each would get its own account and limits.
+        if not email.isascii():
+            self.fail("invalid")
+        return email
+
+
+class SignInCodeField(serializers.RegexField):
+    def __init__(self) -> None:
+        super().__init__(r"^[0-9]{6}$")
+
+    def to_internal_value(self, data: str) -> str:
+        return "".join(remove_format_characters(super().to_internal_value(data)).split())
 
 
 class CodeRequestSerializer(CamelCaseSerializer):
@@ -24,7 +37,7 @@ class CodeRequestSerializer(CamelCaseSerializer):
 
 class CodeVerificationRequestSerializer(CamelCaseSerializer):
     email = NormalizedEmailField()
-    code = serializers.RegexField(r"^[0-9]{6}$")
+    code = SignInCodeField()
 
 
 class PasswordUpdateRequestSerializer(CamelCaseSerializer):

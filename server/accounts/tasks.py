@@ -1,5 +1,6 @@
 from celery import shared_task
 from django.core.mail import send_mail
+from django.db import transaction
 from django.template.loader import render_to_string
 from django.utils import timezone
 
@@ -23,4 +24,7 @@ def send_sign_in_code(email: str, code: str) -> None:
 @shared_task
 def delete_expired_sign_in_data() -> None:
     SignInCode.objects.filter(expires_at__lte=timezone.now()).delete()
-    UsageCounter.objects.filter(window_ends_at__lte=timezone.now()).delete()
+    # A sign-in locks two counters, so waiting for one of them while holding the other could deadlock.
+    with transaction.atomic():
+        unlocked_counters = UsageCounter.objects.select_for_update(skip_locked=True)
+        UsageCounter.objects.filter(id__in=unlocked_counters.filter(window_ends_at__lte=timezone.now())).delete()

@@ -5,19 +5,24 @@ import unicodedata
 
 from rapidfuzz.distance import OSA
 
+from core.text import remove_format_characters
+
 STOP_WORDS = frozenset({"and", "at", "for", "in", "of", "the"})
 LATIN_ACCENTS = re.compile("[\u0300-\u036f]")
 DIGIT_RUN = re.compile(r"\d+")
+# iOS types curly quotes where Android types straight ones.
+ASCII_PUNCTUATION = str.maketrans("\u2018\u2019\u201c\u201d\u2010\u2011\u2013\u2014", "''\"\"----")
 
 
 def normalize_name(name: str) -> str:
-    return " ".join(unicodedata.normalize("NFC", name).casefold().split())
+    text = unicodedata.normalize("NFC", remove_format_characters(name))
+    return " ".join(text.translate(ASCII_PUNCTUATION).casefold().split())
 
 
 def build_search_text(name: str) -> str:
     """Returns the lower-case words of `name` without accents or punctuation: "St. Zoë's B2" gives "st zoes b 2"."""
-    text = LATIN_ACCENTS.sub("", unicodedata.normalize("NFKD", name).casefold())
-    text = DIGIT_RUN.sub(r" \g<0> ", text.replace("'", "").replace("\u2019", ""))
+    text = LATIN_ACCENTS.sub("", unicodedata.normalize("NFKD", normalize_name(name)).casefold())
+    text = DIGIT_RUN.sub(r" \g<0> ", text.replace("'", ""))
     text = "".join(" " if unicodedata.category(character).startswith("P") else character for character in text)
     return " ".join(text.split())
 

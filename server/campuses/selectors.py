@@ -3,6 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import Count, QuerySet
+from django.db.models.functions import Lower
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User
@@ -72,5 +73,7 @@ def list_members(user: User, section_id: UUID, limit: int, offset: int, search: 
         raise ApiError(ErrorCode.FORBIDDEN, "The caller is not a member of the section.")
     for word in search.split():
         memberships = memberships.filter(user__display_name__icontains=word)
-    ordered_memberships = memberships.select_related("user").order_by("-is_maintainer", "user__display_name", "user_id")
+    ordered_memberships = memberships.select_related("user").order_by(
+        "-is_maintainer", Lower("user__display_name"), "user_id"
+    )
     return Page(memberships.count(), list(ordered_memberships[offset : offset + limit]))

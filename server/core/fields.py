@@ -8,6 +8,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from core.dates import require_date_begun
+from core.text import remove_format_characters
 
 MAX_NAME_LENGTH = 60
 MIN_DATE = date(2000, 1, 1)
@@ -23,6 +24,8 @@ class NameField(serializers.CharField):
 
     def to_internal_value(self, data: str) -> str:
         text = super().to_internal_value(data)
+        if not remove_format_characters(text).strip():
+            return "" if self.allow_blank else self.fail("blank")
         if len(text.encode("utf-16-le", "surrogatepass")) // 2 > self.max_code_unit_count:
             self.fail("max_length", max_length=self.max_code_unit_count)
         return text

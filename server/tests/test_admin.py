@@ -84,3 +84,8 @@ def test_login_is_locked_after_ten_wrong_passwords(client, operator):
     response = log_in(client, operator.email, PASSWORD)
 
     assert response.context["form"].non_field_errors() == ["Too many wrong passwords. Try again later."]
+
+
+def test_login_with_an_invalid_address_shows_the_form_again(client, db):
+    # U+0130 becomes two characters in lower case, which exceeds the length of an address.
+    assert log_in(client, "\u0130" * 254, PASSWORD).status_code == 200

@@ -8,7 +8,7 @@ from accounts.models import SignInCode, User
 from accounts.tasks import delete_expired_sign_in_data
 from core.models import UsageCounter
 from tests.client import ApiClient, get_error
-from tests.concurrency import run_concurrently
+from tests.concurrency import hold_transaction_open, run_concurrently
 from tests.factories import UserFactory
 
 EMAIL = "student@example.com"
@@ -45,12 +45,30 @@ def test_requesting_a_code_creates_no_account(anonymous_client):
     assert User.objects.count() == 0
 
 
-def test_email_is_trimmed_and_case_insensitive(anonymous_client):
+@pytest.mark.parametrize(
+    "email",
+    [" Student@Example.COM ", f"\u00a0{EMAIL}\n", f"{EMAIL}\u200b", f"\u202a{EMAIL}\u202c", "student@\uff45xample.com"],
+    ids=["case", "non-breaking space", "zero-width space", "direction marks", "full-width letter"],
+)
+def test_typed_or_pasted_email_reaches_the_same_account(anonymous_client, email):
     user = UserFactory(email=EMAIL)
 
-    session = verify_code(anonymous_client, request_code(anonymous_client, " Student@Example.COM ")).json()
+    session = verify_code(anonymous_client, request_code(anonymous_client, email), email).json()
 
     assert (session["userId"], session["isNewAccount"]) == (str(user.id), False)
+
+
+def test_non_ascii_email_is_refused(anonymous_client):
+    response = anonymous_client.post("/auth/code/request", {"email": "student@exam\ufe0fple.com"})
+
+    assert response.json()["fields"] == {"email": ["Enter a valid email address."]}
+
+
+@pytest.mark.parametrize("separator", [" ", "\u00a0", "\u200b"])
+def test_code_may_be_typed_in_two_groups(anonymous_client, separator):
+    code = request_code(anonymous_client)
+
+    assert verify_code(anonymous_client, f"{code[:3]}{separator}{code[3:]}").status_code == 200
 
 
 def test_email_holds_the_code_as_text_and_html(anonymous_client):
@@ -176,3 +194,14 @@ def test_scheduled_task_forgets_an_address_that_never_signed_in(anonymous_client
     delete_expired_sign_in_data()
 
     assert (SignInCode.objects.count(), UsageCounter.objects.count()) == (0, 0)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_scheduled_task_skips_a_counter_that_a_sign_in_has_locked(anonymous_client, clock):
+    send_wrong_codes(anonymous_client, request_code(anonymous_client), 1)
+    clock.shift(timedelta(days=1))
+
+    with hold_transaction_open(lambda: UsageCounter.objects.select_for_update().get(limit_name="wrong codes")):
+        delete_expired_sign_in_data()
+
+    assert UsageCounter.objects.get().limit_name == "wrong codes"

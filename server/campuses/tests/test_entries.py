@@ -43,6 +43,17 @@ def test_name_is_unique_after_case_and_whitespace_folding(campus, outsider_clien
     assert response.json()["existingId"] == str(campus.college.id)
 
 
+@pytest.mark.parametrize(
+    "name",
+    ["St. Zoë\u2019s - East", "St.\u00a0Zoë's - East", "St. Zoë's \u2013 East\u200b", "St. Zoe\u0308's - East"],
+    ids=["curly apostrophe", "non-breaking space", "dash and zero-width space", "combining accent"],
+)
+def test_name_is_unique_across_keyboards(outsider_client, name):
+    College.objects.create(name="St. Zoë's - East")
+
+    assert get_error(outsider_client.post("/colleges", {"name": name})) == (409, "name_exists")
+
+
 def test_adding_an_existing_section_grants_no_rights(campus, outsider_client):
     assert get_error(create_section(outsider_client, campus.batch, "a")) == (409, "name_exists")
     assert api.get_account(outsider_client)["section"] is None

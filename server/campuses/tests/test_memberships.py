@@ -114,6 +114,14 @@ def test_members_are_listed_by_display_name_with_maintainers_first(campus, membe
     }
 
 
+def test_member_order_ignores_case(campus, member_client):
+    create_member(campus.section, display_name="classmate")
+
+    members = member_client.get(f"/sections/{campus.section.id}/members").json()["results"]
+
+    assert [member["displayName"] for member in members] == ["Section Maintainer", "classmate", "Member"]
+
+
 @pytest.mark.parametrize(("search", "expected_count"), [("MAINT sect", 1), ("example.com", 0)])
 def test_member_search_covers_display_names_only(campus, member_client, search, expected_count):
     response = member_client.get(f"/sections/{campus.section.id}/members", {"search": search})

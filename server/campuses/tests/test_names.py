@@ -14,6 +14,8 @@ def is_match(query, name):
         ("I.I.T. Bombay", "Indian Institute of Technology Bombay"),
         ("Indian Institute of Technology, Bombay", "IIT Bombay"),
         ("st xaviers", "St. Xavier's College"),
+        ("st xavier\u2019s", "St. Xaviers College"),
+        ("\u200bIIT\u00a0Bombay", "IIT Bombay"),
         ("ecole", "École Polytechnique"),
         ("insitute tecnology", "National Institute of Technology"),
         ("nat inst", "National Institute of Technology"),

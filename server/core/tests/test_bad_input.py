@@ -64,8 +64,9 @@ def test_unusual_name_is_stored_unchanged(campus, maintainer_client, name):
     assert maintainer_client.post("/colleges", {"name": name}).json()["name"] == name
 
 
-def test_blank_name_is_refused(member_client):
-    assert member_client.post("/colleges", {"name": "  "}).json()["fields"] == {
+@pytest.mark.parametrize("name", ["  ", "\u00a0", "\u200b \u200e"])
+def test_blank_name_is_refused(member_client, name):
+    assert member_client.post("/colleges", {"name": name}).json()["fields"] == {
         "name": ["This field may not be blank."]
     }
 
