@@ -50,4 +50,4 @@ class ScanImageView(APIView):
     def get(self, request: AuthenticatedRequest, scan_id: UUID) -> HttpResponse:
         """Returns the image as it was recognised: upright, downscaled and without metadata."""
         png_bytes = services.read_scan_image(request.user, scan_id)
-        return HttpResponse(png_bytes, content_type="image/png", headers={"Cache-Control": "private, no-store"})
+        return HttpResponse(png_bytes, content_type="image/png")

@@ -136,3 +136,7 @@ def test_save_that_commits_between_two_queries_of_a_sync_arrives_whole(campus, m
 
 def test_snapshot_is_compressed(member_client):
     assert member_client.get("/sync", HTTP_ACCEPT_ENCODING="gzip").headers["Content-Encoding"] == "gzip"
+
+
+def test_idle_reply_is_not_cacheable(member_client, cursor):
+    assert member_client.get("/sync", {"since": cursor}).headers["Cache-Control"] == "no-store"
