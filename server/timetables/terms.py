@@ -1,15 +1,20 @@
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID, uuid4
 
 from django.db import transaction
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 
 from accounts.models import User
 from attendance.models import SubjectPreference
+from core.errors import ErrorCode
+from core.usage_limits import UsageLimit
 from timetables.changes import publish_change
 from timetables.editing import validate_term
 from timetables.locks import lock_editable_timetable, require_current_version
 from timetables.models import Enrollment, Slot, Subject, Timetable
+
+# Every term stays in each member's sync.
+DAILY_TERM_LIMIT = UsageLimit("terms", 20, timedelta(days=1), ErrorCode.DAILY_LIMIT_REACHED)
 
 
 @transaction.atomic
@@ -26,6 +31,7 @@ def start_term(
     timetable = lock_editable_timetable(user, timetable_id)
     require_current_version(timetable, base_version)
     validate_term(term_start, term_end)
+    DAILY_TERM_LIMIT.consume(str(user.id))
     timetable.archived_on = local_date
     timetable.save(update_fields=["archived_on"])
     successor = Timetable.objects.create(
@@ -49,15 +55,15 @@ def start_term(
         for enrollment in enrollments
     )
     if copies_classes:
-        copy_preferences(enrollments, copy_classes(timetable, successor, local_date))
+        copy_preferences(enrollments, copy_classes(timetable, successor))
     publish_change(Timetable.objects.filter(id__in=[timetable.id, successor.id]))
     return successor
 
 
-def copy_classes(source: Timetable, target: Timetable, local_date: date) -> dict[UUID, UUID]:
-    """Copies the weekly slots still in force, with their subjects. Returns each copied subject's new id by old id."""
+def copy_classes(source: Timetable, target: Timetable) -> dict[UUID, UUID]:
+    """Copies the current weekly slots with their subjects. Returns each copied subject's new id by old id."""
     subjects = {subject.id: subject for subject in source.subjects.all()}
-    slots = list(source.slots.filter(Q(valid_until=None) | Q(valid_until__gt=local_date), is_extra=False))
+    slots = list(source.slots.filter(valid_until=None, is_extra=False))
     copies: dict[UUID, Subject] = {}
     for slot in slots:
         subject = subjects[slot.subject_id]
@@ -66,7 +72,7 @@ def copy_classes(source: Timetable, target: Timetable, local_date: date) -> dict
         if subject.id not in copies:
             copies[subject.id] = Subject(timetable=target, name=subject.name, code=subject.code, colour=subject.colour)
         slot.id, slot.timetable, slot.subject = uuid4(), target, copies[subject.id]
-        slot.valid_from = slot.valid_until = None
+        slot.valid_from = None
     Subject.objects.bulk_create(copies.values())
     Slot.objects.bulk_create(slots)
     return {subject_id: copy.id for subject_id, copy in copies.items()}

@@ -52,6 +52,14 @@ def test_retired_and_extra_classes_are_not_copied(campus, maintainer_client):
     assert [slot["weekday"] for slot in timetable["slots"]] == [1]
 
 
+def test_class_deleted_on_a_later_local_date_is_not_copied(campus, maintainer_client):
+    SlotFactory(subject=campus.subject, weekday=2, valid_until=date(2027, 1, 12))
+
+    timetable = start_term(maintainer_client, campus.timetable, copiesClasses=True).json()
+
+    assert [slot["weekday"] for slot in timetable["slots"]] == [1]
+
+
 def test_slot_of_a_merged_subject_is_copied_under_the_target(campus, maintainer_client):
     SlotFactory(subject=SubjectFactory(timetable=campus.timetable, name="Algo", merged_into=campus.subject))
 
@@ -88,3 +96,12 @@ def test_owner_starts_a_personal_term(campus, member_client):
     successor = start_term(member_client, create_personal_timetable(campus.member)).json()
 
     assert api.get_account(member_client)["timetableId"] == successor["id"]
+
+
+def test_twenty_terms_per_day(campus, maintainer_client):
+    def start_next_term():
+        timetable = campus.section.timetables.get(archived_on=None)
+        return start_term(maintainer_client, timetable, baseVersion=timetable.version)
+
+    assert {start_next_term().status_code for _ in range(20)} == {201}
+    assert get_error(start_next_term()) == (429, "daily_limit_reached")
