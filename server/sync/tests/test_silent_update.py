@@ -21,7 +21,9 @@ class RelayHandler(BaseHTTPRequestHandler):
 
 
 @pytest.fixture
-def relay(settings, campus):
+def relay(settings, campus, monkeypatch):
+    # requests would otherwise use the proxy that the environment names.
+    monkeypatch.setenv("no_proxy", "127.0.0.1")
     for role in ["maintainer", "member", "sibling_maintainer", "outsider"]:
         Device.objects.create(id=role, user=getattr(campus, role), push_token=role, platform="ios")
     with HTTPServer(("127.0.0.1", 0), RelayHandler) as server:

@@ -8,6 +8,7 @@ from threading import Thread
 class ForwardingHandler(BaseRequestHandler):
     def handle(self):
         if not self.server.is_available:
+            self.server.refused_connection_count += 1
             return
         with suppress(OSError), socket.create_connection(self.server.upstream_address) as upstream:
             self.server.upstream_sockets.append(upstream)
@@ -32,11 +33,13 @@ class TcpProxy(ThreadingTCPServer):
         self.upstream_address = upstream_address
         self.upstream_sockets = []
         self.is_available = True
+        self.refused_connection_count = 0
         self.port = self.server_address[1]
         Thread(target=self.serve_forever, args=[0.05], daemon=True).start()
 
     def start_outage(self):
         """Drops the open connections, and each new one until `end_outage`."""
+        self.refused_connection_count = 0
         self.is_available = False
         while self.upstream_sockets:
             with suppress(OSError):

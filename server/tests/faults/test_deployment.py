@@ -1,5 +1,4 @@
 import json
-import time
 from datetime import timedelta
 from http.client import HTTPConnection
 
@@ -92,7 +91,7 @@ def test_worker_and_api_reconnect_after_redis_restarts(deployment):
     wait_until(lambda: has_email(deployment, "before@example.com"))
 
     deployment.redis_proxy.start_outage()
-    time.sleep(1)
+    wait_until(lambda: deployment.redis_proxy.refused_connection_count > 0)
     deployment.redis_proxy.end_outage()
 
     assert request_code(deployment, "after@example.com").status_code == 204
