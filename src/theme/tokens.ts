@@ -11,7 +11,7 @@ export const sizes = {
   chip: 26,
   row: 62,
   rowTextMinWidth: 112,
-  headerTitleMinWidth: 150,
+  headerTitleMinWidth: 132,
   timeColumn: 46,
   twelveHourTimeColumn: 64,
   stripe: 4,

@@ -10,6 +10,7 @@ import { CHANGE_CHIPS } from '../timetable/slotText'
 import { Card } from '../ui/Card'
 import { Text } from '../ui/Text'
 import { useFontScale } from '../ui/useFontScale'
+import { useNeedsStackedLayout } from '../ui/useNeedsStackedLayout'
 
 type Props = { occurrence: Occurrence; label: string; countdown?: string; testID?: string }
 
@@ -18,6 +19,7 @@ export function NextClassCard({ occurrence, label, countdown, testID }: Props) {
   const navigation = useNavigation()
   const { formatTimeRange } = useTimeFormat()
   const textMinWidth = sizes.rowTextMinWidth * useFontScale()
+  const isStacked = useNeedsStackedLayout()
   const { subject, room, change } = occurrence
 
   return (
@@ -35,7 +37,7 @@ export function NextClassCard({ occurrence, label, countdown, testID }: Props) {
           {joinDetails(room, formatTimeRange(occurrence), change && CHANGE_CHIPS[change].label)}
         </Text>
       </View>
-      <View style={styles.figures}>
+      <View style={[styles.figures, isStacked && styles.stackedFigures]}>
         {countdown ? (
           <Text weight="bold" tone="accent" tabular>
             {countdown}
@@ -51,4 +53,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   text: { flexGrow: 1, flexShrink: 1 },
   figures: { alignItems: 'flex-end', gap: spacing.xs },
+  stackedFigures: { width: '100%', alignItems: 'flex-start' },
 })

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { joinDetails } from '../common/text'
 import type { SubjectColour } from '../theme/subjectColours'
 import { sizes, spacing } from '../theme/tokens'
 import { maxFontScales } from '../theme/typography'
@@ -8,6 +9,7 @@ import { ListRow } from './ListRow'
 import type { RowContentProps } from './RowLayout'
 import { SubjectStripe } from './SubjectStripe'
 import { Text } from './Text'
+import { useNeedsStackedLayout } from './useNeedsStackedLayout'
 
 type TimeRowProps = RowContentProps & {
   start: string
@@ -19,31 +21,35 @@ type TimeRowProps = RowContentProps & {
 }
 
 export function TimeRow({ start, end, colour, testID, children, ...props }: TimeRowProps) {
+  const isStacked = useNeedsStackedLayout()
+  const subtitle = isStacked ? joinDetails(end ? `${start}–${end}` : start, props.subtitle) : props.subtitle
   const leading = (
     <>
-      <View style={start.length > 'HH:mm'.length ? styles.twelveHourTimes : styles.times}>
-        <Text variant="label" tabular maxFontSizeMultiplier={maxFontScales.constrained}>
-          {start}
-        </Text>
-        {end ? (
-          <Text
-            variant="caption"
-            weight="medium"
-            tone="muted"
-            tabular
-            maxFontSizeMultiplier={maxFontScales.constrained}
-          >
-            {end}
+      {!isStacked && (
+        <View style={start.length > 'HH:mm'.length ? styles.twelveHourTimes : styles.times}>
+          <Text variant="label" tabular maxFontSizeMultiplier={maxFontScales.constrained}>
+            {start}
           </Text>
-        ) : null}
-      </View>
+          {end ? (
+            <Text
+              variant="caption"
+              weight="medium"
+              tone="muted"
+              tabular
+              maxFontSizeMultiplier={maxFontScales.constrained}
+            >
+              {end}
+            </Text>
+          ) : null}
+        </View>
+      )}
       <SubjectStripe colour={colour} />
     </>
   )
 
   return (
     <View testID={testID}>
-      <ListRow {...props} leading={leading} />
+      <ListRow {...props} subtitle={subtitle} leading={leading} />
       {children ? <View style={styles.details}>{children}</View> : null}
     </View>
   )

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '../theme/tokens'
+import { maxFontScales } from '../theme/typography'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
 
@@ -8,7 +9,13 @@ export function WeekBar({ label, onWeekChange }: { label: string; onWeekChange: 
   return (
     <View style={styles.bar}>
       <IconButton icon="chevron-back" label="Previous week" onPress={() => onWeekChange(-1)} />
-      <Text variant="label" tone="muted" align="center" style={styles.label}>
+      <Text
+        variant="label"
+        tone="muted"
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.constrained}
+        style={styles.label}
+      >
         {label}
       </Text>
       <IconButton icon="chevron-forward" label="Next week" onPress={() => onWeekChange(1)} />
