@@ -6,10 +6,12 @@ import { type AttendanceStatus, createHoliday, putDayOverride, putSlotOverride }
 import { formatDate } from '../../src/time/format'
 import {
   addClasses,
+  API_URL,
   captureScreen,
   createUser,
   expect,
   fetchTimetable,
+  fillPickerField,
   getDate,
   getWeekdayAfter,
   goOffline,
@@ -176,6 +178,57 @@ test('a subject with no records, and earlier terms', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Earlier terms' }).click()
   await captureWithText(page, '% overall', 'earlier-terms')
+})
+
+test('new totals under an earlier date', async ({ openApp }) => {
+  const page = await openApp((await createStudent()).user)
+  await openSubjectHistory(page, 'Computer Networks')
+  await page.getByRole('button', { name: 'Match college record' }).click()
+  await page.getByRole('textbox', { name: 'Classes attended' }).fill('8')
+  await page.getByRole('textbox', { name: 'Classes held' }).fill('12')
+  await fillPickerField(page, 'Held before', getDate(-14))
+  await captureWithText(page, "Are these today's totals?", 'baseline-earlier-date')
+})
+
+test('mark all before a group is chosen', async ({ openApp }) => {
+  const user = await createUser()
+  await setUpSection(user)
+  await addClasses(user, [
+    { subject: 'Database Lab', time: '08:00-10:00', group: 'B1' },
+    { subject: 'Networks Lab', time: '08:00-10:00', group: 'B2' },
+  ])
+  const page = await openApp(user)
+  await page.getByRole('tab', { name: 'Attendance' }).click()
+  await page.getByRole('button', { name: 'Catch up' }).click()
+  await page.getByRole('button', { name: 'Mark all 2' }).click()
+  await captureWithText(page, 'Choose your group first', 'catch-up-no-group')
+})
+
+test('earlier terms after the last record is deleted', async ({ openApp }) => {
+  const user = await createUser()
+  await setUpSection(user)
+  const [slot] = await addClasses(user, [{ subject: 'Physics', time: '09:00-10:00' }])
+  await putPastRecords(user, slot, ['present'])
+  await joinSection(user, null)
+  const page = await openApp(user)
+  await page.getByRole('tab', { name: 'Attendance' }).click()
+  for (const name of ['Earlier terms', 'Physics · ', formatDate(getDate(-7)), 'Delete record', /^Back$/]) {
+    await page.getByRole('button', { name }).click()
+  }
+  await captureWithText(page, 'No earlier terms', 'earlier-terms-empty')
+})
+
+test('a subject that a sync removes', async ({ openApp }) => {
+  const { user } = await createStudent()
+  const timetables = [{ ...(await fetchTimetable(user)), subjects: [], slots: [] }]
+  const page = await openApp(user)
+  await openSubjectHistory(page, 'Computer Networks')
+  await page.route(`${API_URL}/sync*`, async (route) => {
+    const response = await route.fetch()
+    await route.fulfill({ response, json: { ...(await response.json()), timetables } })
+  })
+  await captureWithText(page, 'This subject is gone', 'history-subject-gone')
+  await page.unrouteAll({ behavior: 'wait' })
 })
 
 test('60-character names', async ({ openApp }) => {

@@ -11,6 +11,8 @@ type Props = { unmarkedOccurrences: readonly Occurrence[]; 'aria-label'?: string
 /** Keeps its height once every class is marked, so that the rows below do not move during a tap. */
 export function MarkAllChip({ unmarkedOccurrences, ...labelProps }: Props) {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+  // Another device can mark the last class, and the sheet must not reopen when the next one starts.
+  if (isSheetOpen && unmarkedOccurrences.length === 0) setIsSheetOpen(false)
 
   return (
     <View style={styles.container}>

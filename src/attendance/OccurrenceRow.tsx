@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
 import { joinDetails } from '../common/text'
-import { findRecord } from '../sync/recordIndex'
 import { useStudentData } from '../sync/UserSessionContext'
 import { useNow, useTimeFormat } from '../time/useClock'
 import { hasEnded, hasStarted, type Occurrence } from '../timetable/occurrences'
@@ -9,6 +8,7 @@ import { CHANGE_CHIPS, formatGroup } from '../timetable/slotText'
 import { Chip } from '../ui/Chip'
 import { TimeRow } from '../ui/TimeRow'
 import { toRecordTarget } from './attendanceWrites'
+import { findClassRecord } from './classRecord'
 import { SubjectHintChip } from './HintChip'
 import { selectFindRecordExclusion } from './recordExclusion'
 import { StatusControl } from './StatusControl'
@@ -19,16 +19,16 @@ export function OccurrenceRow({ occurrence, onPress }: { occurrence: Occurrence;
   const { formatTime } = useTimeFormat()
   const { subject, date, start, end, room, group, change } = occurrence
   const target = toRecordTarget(occurrence)
-  const isMarked = useStudentData(({ records }) => Boolean(findRecord(records, occurrence)?.status))
-  const isExcluded = useStudentData((data) => selectFindRecordExclusion(data)(target) !== null)
+  const record = useStudentData((data) => findClassRecord(data, target))
+  const isExcluded = useStudentData((data) => selectFindRecordExclusion(data)(record ?? target) !== null)
   const isCancelled = change === 'cancelled'
 
   function describeState(): string | null {
-    if (isCancelled) return isMarked ? "your mark isn't counted" : 'nothing to mark'
+    if (isCancelled) return record && isExcluded ? "your mark isn't counted" : 'nothing to mark'
     if (!hasStarted(occurrence, now)) return date === now.date ? `mark from ${formatTime(start)}` : 'mark on the day'
     if (isExcluded) return 'covered by your college record'
     if (!hasEnded(occurrence, now)) return 'on now'
-    return isMarked ? null : 'not marked'
+    return record ? null : 'not marked'
   }
 
   const details = joinDetails(room, group && formatGroup(group), describeState())

@@ -1,10 +1,10 @@
 import type { AttendanceStatus } from '../api/generated/types.gen'
 import { zAttendanceStatus } from '../api/generated/zod.gen'
-import { findRecord } from '../sync/recordIndex'
 import { useStudentData } from '../sync/UserSessionContext'
 import { useTimeFormat } from '../time/useClock'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import type { RecordTarget } from './attendanceWrites'
+import { findClassRecord } from './classRecord'
 import { STATUS_APPEARANCES } from './statusAppearance'
 import { useMarkClasses } from './useMarkClasses'
 
@@ -14,7 +14,7 @@ type Props = { target: RecordTarget; subjectName: string; disabled?: boolean; on
 
 /** The Present, Absent and Cancelled buttons of one class. */
 export function StatusControl({ target, subjectName, disabled, onMarked }: Props) {
-  const status = useStudentData(({ records }) => findRecord(records, target)?.status)
+  const status = useStudentData((data) => findClassRecord(data, target)?.status)
   const markClasses = useMarkClasses()
   const { formatTime } = useTimeFormat()
 

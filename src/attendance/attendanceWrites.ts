@@ -4,7 +4,7 @@ import { createSubjectPreferenceWrite } from '../sync/preferenceWrites'
 import { findRecord, type RecordIndex } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
 import type { Occurrence } from '../timetable/occurrences'
-import { indexSubjects } from '../timetable/subjects'
+import { selectMergedPreferences } from './subjectBaseline'
 
 /** The class that a record describes. */
 export type RecordTarget = Omit<AttendanceRecord, 'status' | 'loggedAt'>
@@ -31,16 +31,13 @@ export function createRecordWrite(
  * their records keep their own subject id and the new totals cover them too.
  */
 export function createBaselineWrites(
-  { account, timetables }: StudentData,
+  data: StudentData,
   subjectId: string,
   baseline: AttendanceBaseline | null,
   nowMs: number,
 ): PendingWrite[] {
   const emptyBaseline = baseline && { ...baseline, attendedCount: 0, heldCount: 0 }
-  return timetables
-    .flatMap((timetable) => [...indexSubjects(timetable)])
-    .filter(([, subject]) => subject.id === subjectId)
-    .map(([id]) =>
-      createSubjectPreferenceWrite(account, id, { baseline: id === subjectId ? baseline : emptyBaseline }, nowMs),
-    )
+  return selectMergedPreferences(data, subjectId).map(({ subjectId: id }) =>
+    createSubjectPreferenceWrite(data.account, id, { baseline: id === subjectId ? baseline : emptyBaseline }, nowMs),
+  )
 }

@@ -50,3 +50,15 @@ export function previewBaseline(
   const writes = createBaselineWrites(data, subjectId, baseline, 0)
   return selectSubjectAttendance(applyPendingWrites(data, writes), subjectId)
 }
+
+/** Counts the classes before `today` that saving `values` would add on top of its totals. */
+export function countClassesAddedBeforeToday(
+  data: StudentData,
+  subjectId: string,
+  values: BaselineFormValues,
+  today: LocalDate,
+): number {
+  const countHeld = (baselineDate: LocalDate): number =>
+    previewBaseline(data, subjectId, { ...values, baselineDate })?.heldCount ?? 0
+  return Math.max(0, countHeld(values.baselineDate) - countHeld(today))
+}

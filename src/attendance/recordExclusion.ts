@@ -10,7 +10,9 @@ import { indexSlotOverrides } from '../timetable/occurrences'
 export type RecordExclusion =
   { kind: 'holiday'; holiday: Holiday } | { kind: 'cancelledClass' } | { kind: 'beforeBaseline' }
 
-type FindRecordExclusion = (record: Pick<AttendanceRecord, 'slotId' | 'date' | 'subjectId'>) => RecordExclusion | null
+export type FindRecordExclusion = (
+  record: Pick<AttendanceRecord, 'slotId' | 'date' | 'subjectId'>,
+) => RecordExclusion | null
 
 /** Selects a function that returns null for a record that counts. Each record is judged by its own timetable. */
 export const selectFindRecordExclusion = createSelector(

@@ -40,3 +40,18 @@ test('classes before the baseline date are not unmarked', () => {
 
   expect(listUnmarkedDates({ subjectPreferences: [buildSubjectPreference({ baseline })] })).toEqual(['2027-01-11'])
 })
+
+test('a marked class whose slot was deleted and added again is not unmarked', () => {
+  const deletedSlot = buildSlot({ validUntil: MONDAY })
+  const timetable = buildTimetable({ slots: [deletedSlot, buildSlot({ validFrom: MONDAY })] })
+
+  expect(listUnmarkedDates({ timetable, records: [buildRecord(deletedSlot)] })).toEqual(['2027-01-04'])
+})
+
+test('an extra class is unmarked when the mark of the class that it replaces no longer counts', () => {
+  const extraSlot = buildSlot({ isExtra: true, validFrom: MONDAY, validUntil: '2027-01-12' })
+  const slotOverrides = [{ slotId: slot.id, date: MONDAY, isCancelled: true, start: null, end: null, room: null }]
+  const timetable = buildTimetable({ slots: [slot, extraSlot], slotOverrides })
+
+  expect(listUnmarkedDates({ timetable, records: [buildRecord(slot)] })).toEqual(['2027-01-04', '2027-01-11'])
+})

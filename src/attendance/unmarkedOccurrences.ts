@@ -1,13 +1,13 @@
 import { createSelector, weakMapMemoize } from 'reselect'
 
-import type { AttendanceRecord } from '../api/generated/types.gen'
-import { getRecordKey, toMonth } from '../sync/recordIndex'
+import { toMonth } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
 import type { LocalDate, LocalDateTime } from '../time/calendar'
 import { hasEnded, listOccurrences, type Occurrence } from '../timetable/occurrences'
 import { selectEnrollment, selectSchedule } from '../timetable/schedule'
 import { toRecordTarget } from './attendanceWrites'
-import { selectFindRecordExclusion } from './recordExclusion'
+import { findClassRecordInMonth, type MonthRecords } from './classRecord'
+import { type FindRecordExclusion, selectFindRecordExclusion } from './recordExclusion'
 
 /** Selects the classes that have ended since the student started following the timetable, and that would count. */
 export const selectEndedOccurrences = createSelector(
@@ -44,15 +44,17 @@ const selectEndedOccurrencesByMonth = createSelector([selectEndedOccurrences], (
 
 /** Memoised per month, so that a tap searches one month again however long the history is. */
 const listUnmarkedInMonth = weakMapMemoize(
-  (occurrences: Occurrence[], monthRecords: ReadonlyMap<string, AttendanceRecord> | undefined) =>
-    occurrences.filter((occurrence) => !monthRecords?.get(getRecordKey(occurrence))?.status),
+  (occurrences: Occurrence[], monthRecords: MonthRecords | undefined, findExclusion: FindRecordExclusion) =>
+    occurrences.filter(
+      (occurrence) => !findClassRecordInMonth(monthRecords, findExclusion, toRecordTarget(occurrence)),
+    ),
 )
 
 /** Selects the ended classes that have no record. */
 export const selectUnmarkedOccurrences = createSelector(
-  [selectEndedOccurrencesByMonth, (data: StudentData) => data.records],
-  (months, records): Occurrence[] =>
-    months.flatMap(([month, occurrences]) => listUnmarkedInMonth(occurrences, records.get(month))),
+  [selectEndedOccurrencesByMonth, (data: StudentData) => data.records, selectFindRecordExclusion],
+  (months, records, findExclusion): Occurrence[] =>
+    months.flatMap(([month, occurrences]) => listUnmarkedInMonth(occurrences, records.get(month), findExclusion)),
 )
 
 export const selectUnmarkedDates = createSelector(

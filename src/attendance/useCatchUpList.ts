@@ -1,9 +1,9 @@
 import { useState } from 'react'
 
-import { findRecord } from '../sync/recordIndex'
 import { useStudentData } from '../sync/UserSessionContext'
 import { useNow } from '../time/useClock'
 import type { Occurrence } from '../timetable/occurrences'
+import { isOccurrenceMarked } from './classRecord'
 import { selectEndedOccurrences } from './unmarkedOccurrences'
 
 type CatchUpList = {
@@ -14,13 +14,12 @@ type CatchUpList = {
 
 export function useCatchUpList(subjectId: string | undefined): CatchUpList {
   const now = useNow()
-  const endedOccurrences = useStudentData((data) => selectEndedOccurrences(data, now))
-  const records = useStudentData((data) => data.records)
-  const [initialRecords] = useState(records)
-  const isUnmarked = (occurrence: Occurrence): boolean => !findRecord(records, occurrence)?.status
+  const data = useStudentData((studentData) => studentData)
+  const [initialData] = useState(data)
+  const isUnmarked = (occurrence: Occurrence): boolean => !isOccurrenceMarked(data, occurrence)
 
-  const occurrences = endedOccurrences
+  const occurrences = selectEndedOccurrences(data, now)
     .filter(({ subject }) => subjectId === undefined || subject.id === subjectId)
-    .filter((occurrence) => isUnmarked(occurrence) || !findRecord(initialRecords, occurrence)?.status)
+    .filter((occurrence) => isUnmarked(occurrence) || !isOccurrenceMarked(initialData, occurrence))
   return { occurrences, isUnmarked }
 }

@@ -1,11 +1,11 @@
 import type { AttendanceStatus } from '../api/generated/types.gen'
 import { useServices } from '../services/ServicesContext'
-import { findRecord } from '../sync/recordIndex'
 import { useEnqueueWrites } from '../sync/useEnqueueWrites'
 import { useUserSession } from '../sync/UserSessionContext'
 import { useToast } from '../ui/ToastProvider'
 import { STATUS_LABELS } from './attendanceText'
 import { createRecordWrite, type RecordTarget } from './attendanceWrites'
+import { findClassRecord, getClassKey } from './classRecord'
 
 /** A null `status` deletes the records. `description` names `targets` in the toast: "Physics", "3 classes". */
 type MarkClasses = (
@@ -28,10 +28,13 @@ export function useMarkClasses(): MarkClasses {
   }
 
   return async (targets, status, description) => {
-    const { records } = sync.requireData()
-    const previousRecords = targets.map((target) => findRecord(records, target) ?? { ...target, status: null })
+    const data = sync.requireData()
+    const distinctTargets = [...new Map(targets.map((target) => [getClassKey(target), target])).values()]
+    const previousRecords = distinctTargets.map(
+      (target) => findClassRecord(data, target) ?? { ...target, status: null },
+    )
     device.playTapHaptic()
-    const isStored = await writeRecords(targets.map((target) => ({ ...target, status })))
+    const isStored = await writeRecords(previousRecords.map((record) => ({ ...record, status })))
     if (!isStored) return
     showToast({
       message: status ? `${description} marked ${STATUS_LABELS[status].toLowerCase()}` : `${description} deleted`,

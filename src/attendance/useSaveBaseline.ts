@@ -1,11 +1,10 @@
 import type { AttendanceBaseline } from '../api/generated/types.gen'
-import { getSubjectPreference } from '../sync/applyPendingWrites'
 import { createSubjectPreferenceWrite } from '../sync/preferenceWrites'
 import { useEnqueueWrites } from '../sync/useEnqueueWrites'
 import { useUserSession } from '../sync/UserSessionContext'
 import { useToast } from '../ui/ToastProvider'
 import { createBaselineWrites } from './attendanceWrites'
-import { selectSubjectIndex } from './subjectAttendance'
+import { selectMergedPreferences } from './subjectBaseline'
 
 /** Returns a function that sets or clears the baseline, offers Undo, and resolves to whether the change was stored. */
 export function useSaveBaseline(subjectId: string): (baseline: AttendanceBaseline | null) => Promise<boolean> {
@@ -14,11 +13,8 @@ export function useSaveBaseline(subjectId: string): (baseline: AttendanceBaselin
   const { showToast } = useToast()
 
   return async (baseline) => {
-    const previousData = sync.requireData()
     // The writes also replace the baselines of merged subjects.
-    const previousPreferences = [...selectSubjectIndex(previousData)]
-      .filter(([, subject]) => subject.id === subjectId)
-      .map(([id]) => getSubjectPreference(previousData.account, id))
+    const previousPreferences = selectMergedPreferences(sync.requireData(), subjectId)
 
     function restoreBaselines(): void {
       void enqueueWrites(({ account }, nowMs) =>

@@ -1,5 +1,7 @@
 import { selectAttendanceBySubjectId } from '../attendance/subjectAttendance'
+import { selectUnmarkedOccurrences } from '../attendance/unmarkedOccurrences'
 import { applyPendingWrites } from '../sync/applyPendingWrites'
+import { createGroupsWrite } from '../sync/preferenceWrites'
 import { findRecord } from '../sync/recordIndex'
 import {
   buildHoliday,
@@ -125,6 +127,18 @@ describe('the day of the move', () => {
     const data = acceptOffers(buildMove([first, withLabs], { records: [buildRecord(first.slot)] }))
 
     expect(getTotals(data, second)).toBe('1/1')
+  })
+
+  test.each(['B1', 'B2'])('a mark moved before group %s is chosen is not asked for again', (chosenGroup) => {
+    const slots = ['B1', 'B2'].map((group) => buildSlot({ subjectId: second.subject.id, group }))
+    const withLabs = { timetable: { ...second.timetable, slots } }
+    const accepted = acceptOffers(buildMove([first, withLabs], { records: [buildRecord(first.slot)] }))
+
+    const data = applyPendingWrites(accepted, [
+      createGroupsWrite(accepted.account, second.timetable.id, [chosenGroup], NOW_MS),
+    ])
+
+    expect(selectUnmarkedOccurrences(data, { date: MONDAY, time: '19:00' })).toEqual([])
   })
 
   test('a morning class in the old section and an afternoon class in the new one both count', () => {

@@ -2,16 +2,17 @@ import { createSelector } from 'reselect'
 
 import type { AttendanceBaseline, AttendanceRecord, Subject, Timetable } from '../api/generated/types.gen'
 import { createBaselineWrites, createRecordWrite, toRecordTarget } from '../attendance/attendanceWrites'
+import { isOccurrenceMarked } from '../attendance/classRecord'
 import { selectFindRecordExclusion } from '../attendance/recordExclusion'
-import { selectAttendanceBySubjectId } from '../attendance/subjectAttendance'
+import { selectAttendanceBySubjectId, selectSubjectIndex } from '../attendance/subjectAttendance'
 import { getSubjectPreference } from '../sync/applyPendingWrites'
 import { isLoggedAfter, type PendingWrite } from '../sync/pendingWrite'
-import { findRecord, listRecords } from '../sync/recordIndex'
+import { listRecords } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
 import { getDaySchedule } from '../timetable/occurrences'
 import { findMatchingSubject } from '../timetable/rescanMatching'
 import { selectEnrollment, selectSchedule, selectTimetable } from '../timetable/schedule'
-import { indexSubjects, listSubjects } from '../timetable/subjects'
+import { listSubjects } from '../timetable/subjects'
 
 type Totals = Pick<AttendanceBaseline, 'attendedCount' | 'heldCount'>
 
@@ -57,9 +58,8 @@ function listSourceTimetables(data: StudentData): Timetable[] {
 
 /** Selects the present and absent records that count, by the subject that now stands for them. */
 const selectCountedRecords = createSelector(
-  [(data: StudentData) => data.records, (data: StudentData) => data.timetables, selectFindRecordExclusion],
-  (records, timetables, findExclusion) => {
-    const subjectById = new Map(timetables.flatMap((timetable) => [...indexSubjects(timetable)]))
+  [(data: StudentData) => data.records, selectSubjectIndex, selectFindRecordExclusion],
+  (records, subjectById, findExclusion) => {
     const recordsBySubjectId = new Map([...subjectById.keys()].map((id): [string, AttendanceRecord[]] => [id, []]))
     for (const record of listRecords(records)) {
       if (record.status === null || record.status === 'cancelled' || findExclusion(record)) continue
@@ -87,7 +87,7 @@ function addRecords(totals: Totals, records: Pick<AttendanceRecord, 'status'>[],
 }
 
 /** Two timetables that list one subject at one time on one date describe one class. */
-const getClassKey = ({ date, start }: AttendanceRecord): string => `${date}/${start}`
+const getStartKey = ({ date, start }: AttendanceRecord): string => `${date}/${start}`
 
 function hasLaterBaseline(history: SubjectHistory, other: SubjectHistory): boolean {
   if (history.baselineDate !== other.baselineDate) return history.baselineDate > other.baselineDate
@@ -103,7 +103,7 @@ function combineHistories(histories: SubjectHistory[]): { totals: Totals; record
   const recordsAfterBaseline = histories.flatMap((history) =>
     history === latest ? history.records : history.records.filter(isAfterBaseline),
   )
-  const records = [...new Map(recordsAfterBaseline.map((record) => [getClassKey(record), record])).values()]
+  const records = [...new Map(recordsAfterBaseline.map((record) => [getStartKey(record), record])).values()]
   return { totals: addRecords(addRecords(latest.totals, latest.records, -1), records, 1), records }
 }
 
@@ -128,7 +128,7 @@ function createOffer(data: StudentData, subject: Subject, sources: Timetable[]):
       const sameClass = occurrences.find(
         (occurrence) => occurrence.subject.id === subject.id && occurrence.start === start,
       )
-      return sameClass && !findRecord(data.records, sameClass)?.status ? { ...toRecordTarget(sameClass), status } : []
+      return sameClass && !isOccurrenceMarked(data, sameClass) ? { ...toRecordTarget(sameClass), status } : []
     })
   const countedOnTop = [...current.records.filter(({ date }) => date >= baselineDate), ...movedRecords]
   return { subject, totals, baseline: { ...addRecords(totals, countedOnTop, -1), baselineDate }, movedRecords }

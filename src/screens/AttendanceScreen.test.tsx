@@ -83,6 +83,22 @@ test("an earlier term's subjects stay readable, with no hint", async () => {
   expect(getSubjectRow()).toHaveTextContent(/3\/4 attended$/)
 })
 
+test('deleting the last earlier record leaves Earlier terms with an explanation', async () => {
+  await renderAttendance({
+    timetable: buildTimetable({ subjects: [] }),
+    earlierTimetables: [buildTimetable({ slots: [slot], archivedOn: '2027-01-10' })],
+    records: buildWeeklyRecords(slot, ['present']),
+  })
+  await pressByRole('button', /Earlier terms/)
+  await pressByRole('button', /^Operating Systems · /)
+  await pressByRole('button', /^Mon 4 Jan/)
+  await pressByRole('button', 'Delete record')
+
+  await pressByRole('button', 'Back')
+
+  expect(screen.getByText('No earlier terms')).toBeOnTheScreen()
+})
+
 describe('Catch up', () => {
   async function renderCatchUp() {
     await renderAttendance({ followedFrom: '2026-12-21' })

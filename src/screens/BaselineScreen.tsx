@@ -3,13 +3,14 @@ import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { AttendanceBaseline } from '../api/generated/types.gen'
+import { BaselineDateWarning } from '../attendance/BaselineDateWarning'
 import { baselineFormSchema, createBaselineFormValues } from '../attendance/baselineForm'
 import { BaselinePreview } from '../attendance/BaselinePreview'
 import { selectSubjectAttendance } from '../attendance/subjectAttendance'
+import { selectSubjectBaseline } from '../attendance/subjectBaseline'
 import { useSaveBaseline } from '../attendance/useSaveBaseline'
 import { DiscardChangesGuard } from '../navigation/DiscardChangesGuard'
 import type { StackScreenProps } from '../navigation/routeParams'
-import { getSubjectPreference } from '../sync/applyPendingWrites'
 import { useStudentData } from '../sync/UserSessionContext'
 import { spacing } from '../theme/tokens'
 import { DateField } from '../time/DateField'
@@ -18,6 +19,8 @@ import { Button } from '../ui/Button'
 import { Screen } from '../ui/Screen'
 import { Text } from '../ui/Text'
 import { TextField } from '../ui/TextField'
+import { toTextFieldProps } from '../ui/toTextFieldProps'
+import { useNeedsStackedLayout } from '../ui/useNeedsStackedLayout'
 
 const COUNT_FIELDS = [
   { name: 'attendedCount', label: 'Classes attended' },
@@ -26,9 +29,10 @@ const COUNT_FIELDS = [
 
 export function BaselineScreen({ navigation, route }: StackScreenProps<'Baseline'>) {
   const today = useToday()
+  const isStacked = useNeedsStackedLayout()
   const subject = useStudentData((data) => selectSubjectAttendance(data, route.params.subjectId)?.subject)
   const subjectId = subject?.id ?? route.params.subjectId
-  const baseline = useStudentData(({ account }) => getSubjectPreference(account, subjectId).baseline)
+  const baseline = useStudentData((data) => selectSubjectBaseline(data, subjectId))
   const saveBaseline = useSaveBaseline(subjectId)
   const [defaultValues] = useState(() => createBaselineFormValues(baseline, today))
   const [isSaved, setIsSaved] = useState(false)
@@ -45,6 +49,7 @@ export function BaselineScreen({ navigation, route }: StackScreenProps<'Baseline
   })
   const values = useStore(form.store, (state) => state.values)
   const isDirty = useStore(form.store, (state) => !state.isDefaultValue)
+  const isSubmitting = useStore(form.store, (state) => state.isSubmitting)
 
   useEffect(() => {
     if (isSaved) navigation.goBack()
@@ -55,28 +60,33 @@ export function BaselineScreen({ navigation, route }: StackScreenProps<'Baseline
       title="Match college record"
       subtitle={subject?.name}
       onBack={navigation.goBack}
-      footer={<Button label="Save totals" onPress={() => void form.handleSubmit()} />}
+      footer={<Button label="Save totals" loading={isSubmitting || isSaved} onPress={() => void form.handleSubmit()} />}
     >
       <Text variant="callout" tone="muted">
         Started mid-term, or does your college show other figures? Enter its totals and Rollbell counts on from there.
       </Text>
-      <View style={styles.counts}>
+      <View style={[styles.counts, isStacked && styles.stackedCounts]}>
         {COUNT_FIELDS.map(({ name, label }) => (
           <form.Field key={name} name={name}>
             {(field) => (
               <TextField
+                {...toTextFieldProps(field)}
                 label={label}
                 inputMode="numeric"
                 selectTextOnFocus
-                value={field.state.value}
-                onChangeText={field.handleChange}
-                error={field.state.meta.errors[0]?.message}
-                style={styles.count}
+                style={!isStacked && styles.count}
               />
             )}
           </form.Field>
         ))}
       </View>
+      {isDirty && (
+        <BaselineDateWarning
+          subjectId={subjectId}
+          values={values}
+          onUseToday={() => form.setFieldValue('baselineDate', today)}
+        />
+      )}
       <form.Field name="baselineDate">
         {(field) => (
           <DateField label="Held before" value={field.state.value} maximumDate={today} onChange={field.handleChange} />
@@ -96,5 +106,6 @@ export function BaselineScreen({ navigation, route }: StackScreenProps<'Baseline
 
 const styles = StyleSheet.create({
   counts: { flexDirection: 'row', gap: spacing.md },
+  stackedCounts: { flexDirection: 'column' },
   count: { flex: 1 },
 })

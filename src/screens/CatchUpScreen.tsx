@@ -5,10 +5,13 @@ import { MarkAllSheet } from '../attendance/MarkAllSheet'
 import { OccurrenceRow } from '../attendance/OccurrenceRow'
 import { groupOccurrences } from '../attendance/unmarkedOccurrences'
 import { useCatchUpList } from '../attendance/useCatchUpList'
+import { GroupPrompt } from '../campus/GroupPrompt'
 import { formatClassCount } from '../common/text'
 import type { StackScreenProps } from '../navigation/routeParams'
 import { getRecordKey } from '../sync/recordIndex'
+import { useStudentData } from '../sync/UserSessionContext'
 import { formatDate } from '../time/format'
+import { needsGroupChoice, selectSchedule } from '../timetable/schedule'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { ListScreen } from '../ui/ListScreen'
@@ -18,6 +21,7 @@ export function CatchUpScreen({ navigation, route }: StackScreenProps<'CatchUp'>
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const unmarkedOccurrences = occurrences.filter(isUnmarked)
   const unmarkedCount = unmarkedOccurrences.length
+  const showsGroupPrompt = useStudentData((data) => needsGroupChoice(selectSchedule(data))) && unmarkedCount > 0
 
   const days = unmarkedCount > 0 ? groupOccurrences(occurrences, ({ date }) => date).reverse() : []
   const sections = days.map(([date, data]) => ({
@@ -38,6 +42,7 @@ export function CatchUpScreen({ navigation, route }: StackScreenProps<'CatchUp'>
         title="Catch up"
         subtitle={unmarkedCount > 0 ? `${formatClassCount(unmarkedCount)} not marked, so not counted` : undefined}
         onBack={navigation.goBack}
+        listHeader={showsGroupPrompt && <GroupPrompt />}
         sections={sections}
         keyExtractor={getRecordKey}
         renderRow={(occurrence) => <OccurrenceRow occurrence={occurrence} />}

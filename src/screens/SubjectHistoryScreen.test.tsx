@@ -1,14 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import { createFixedConnectivity } from '../testing/createTestServices'
+import { mockApi, replyWithJson } from '../testing/mockApi'
 import { addDays } from '../time/calendar'
 import {
   buildHoliday,
   buildRecord,
   buildSlot,
   buildStudentData,
+  buildSubject,
   buildSubjectPreference,
   buildTimetable,
   buildWeeklyRecords,
+  DEFAULT_SUBJECT,
   MONDAY,
 } from '../testing/factories'
 import { advanceTime, pressByRole, renderApp } from '../testing/renderApp'
@@ -17,8 +21,9 @@ const slot = buildSlot()
 /** Present on 28 December and absent on 4 January. */
 const records = buildWeeklyRecords(slot, ['present', 'absent'])
 
-async function renderHistory({ timetable, ...options } = {}) {
+async function renderHistory({ timetable, services, ...options } = {}) {
   await renderApp({
+    services,
     data: buildStudentData({ timetable: buildTimetable({ slots: [slot], ...timetable }), records, ...options }),
   })
   await pressByRole('tab', 'Attendance')
@@ -77,6 +82,17 @@ test('a subject with no records points to Today', async () => {
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected()
 })
 
+test('a subject that a sync removes is reported as gone', async () => {
+  const { account, timetables } = buildStudentData({ timetable: buildTimetable({ subjects: [] }) })
+  mockApi()
+  await renderHistory({ services: { connectivity: createFixedConnectivity(true) } })
+
+  mockApi({ 'GET /sync': () => replyWithJson({ cursor: '2', isSnapshot: true, account, timetables, records: [] }) })
+  await advanceTime(30_000)
+
+  expect(screen.getByText('This subject is gone')).toBeOnTheScreen()
+})
+
 test('of 1,000 records only the first rows are mounted', async () => {
   const dates = Array.from({ length: 1000 }, (_, index) => addDays(MONDAY, -1 - index))
   await renderHistory({ records: dates.map((date) => buildRecord(slot, { date })) })
@@ -103,6 +119,39 @@ describe('Match college record', () => {
     expect(screen.getByText('66.7%')).toBeOnTheScreen()
     expect(screen.getByText('Must attend 4')).toBeOnTheScreen()
     expect(screen.getAllByText('In college record')).toHaveLength(2)
+  })
+
+  describe('with totals from two weeks ago', () => {
+    const subjectPreferences = [buildSubjectPreference({ baseline: { ...baseline, baselineDate: '2026-12-28' } })]
+
+    test('new totals warn that the marks since then are added', async () => {
+      await renderHistory({ subjectPreferences })
+
+      await enterTotals('9', '14')
+
+      expect(screen.getByText(/adds the 2 classes you marked since Mon 28 Dec/)).toBeOnTheScreen()
+    })
+
+    test('moving the date to today counts those marks once', async () => {
+      await renderHistory({ subjectPreferences })
+      await enterTotals('9', '14')
+
+      await pressByRole('button', 'Use today')
+      await pressByRole('button', 'Save totals')
+
+      expect(screen.getByText(/^9 of 14 attended\./)).toBeOnTheScreen()
+    })
+  })
+
+  test('the totals of a merged subject are shown', async () => {
+    const merged = buildSubject({ name: 'OS', mergedIntoId: DEFAULT_SUBJECT.id })
+
+    await renderHistory({
+      timetable: { subjects: [DEFAULT_SUBJECT, merged] },
+      subjectPreferences: [buildSubjectPreference({ subjectId: merged.id, baseline })],
+    })
+
+    expect(screen.getByText('8 of 12 attended before Mon 11 Jan')).toBeOnTheScreen()
   })
 
   test('more attended than held is refused beside the field', async () => {

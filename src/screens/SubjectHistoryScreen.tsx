@@ -5,6 +5,7 @@ import { CatchUpBanner } from '../attendance/CatchUpBanner'
 import { HistoryRow } from '../attendance/HistoryRow'
 import { RecordSheet } from '../attendance/RecordSheet'
 import { selectSubjectAttendance, type SubjectAttendance } from '../attendance/subjectAttendance'
+import { selectSubjectBaseline } from '../attendance/subjectBaseline'
 import { type HistoryEntry, selectSubjectHistory, selectSubjectWeekdays } from '../attendance/subjectHistory'
 import { SubjectSummaryCard } from '../attendance/SubjectSummaryCard'
 import { joinDetails } from '../common/text'
@@ -41,7 +42,7 @@ function SubjectHistory({ attendance }: { attendance: SubjectAttendance }) {
   const { id: subjectId, name, code } = attendance.subject
   const months = useStudentData((data) => selectSubjectHistory(data, subjectId))
   const weekdays = useStudentData((data) => selectSubjectWeekdays(data, subjectId))
-  const baseline = useStudentData(({ account }) => getSubjectPreference(account, subjectId).baseline)
+  const baseline = useStudentData((data) => selectSubjectBaseline(data, subjectId))
   const isHidden = useStudentData(({ account }) => getSubjectPreference(account, subjectId).isHidden)
   const isEarlierTerm = useStudentData(({ account }) => account.timetableId !== attendance.timetableId)
   const [openEntry, setOpenEntry] = useState<HistoryEntry | null>(null)

@@ -47,6 +47,12 @@ describe('the cards', () => {
     expect(screen.getByRole('button', { name: /On now/ })).toHaveTextContent(/Physics/)
   })
 
+  test('say how many classes the percentage leaves out', async () => {
+    await renderToday({ followedFrom: '2026-12-21', records: buildWeeklyRecords(ongoingSlot, ['present']) })
+
+    expect(screen.getByText('100.0% · can miss 0 · 2 not marked')).toBeOnTheScreen()
+  })
+
   test("name the next class's day once today's are over", async () => {
     await renderToday({ timetable: { slots: [ongoingSlot, buildSlot({ weekday: 2 })] }, now: { time: '18:00' } })
 
@@ -101,6 +107,37 @@ describe('marking', () => {
 
     expect(screen.getByText('2 classes marked absent')).toBeOnTheScreen()
     expect(getStatusButton('Physics at 09:00', 'Absent')).toBeChecked()
+  })
+})
+
+describe('one class in two slots', () => {
+  const labs = ['B1', 'B2'].map((group) => buildSlot({ group }))
+  const getOngoingCard = () => screen.getByTestId('ongoing')
+
+  test("a mark made under another group's lab is changed, not doubled", async () => {
+    await renderToday({ timetable: { slots: labs }, groups: ['B2'], records: [buildRecord(labs[0])] })
+
+    await pressStatusButton(ONGOING_CLASS, 'Absent')
+
+    expect(getOngoingCard()).toHaveTextContent(/0\.0% · must attend 3/)
+  })
+
+  test('Mark all writes one record for it', async () => {
+    await renderToday({ timetable: { slots: labs }, groups: ['B1', 'B2'] })
+
+    await pressByRole('button', 'Mark all')
+    await pressByRole('button', /All absent/)
+
+    expect(getOngoingCard()).toHaveTextContent(/0\.0% · must attend 3/)
+  })
+
+  test('Mark all asks for the group while none is chosen', async () => {
+    await renderToday({ timetable: { slots: labs } })
+
+    await pressByRole('button', 'Mark all')
+    await pressByRole('button', 'Choose group')
+
+    expect(screen.getByText('Tick every group you are in')).toBeOnTheScreen()
   })
 })
 

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native'
 import { isBelowGoal } from '../attendance/attendanceOverview'
 import { formatSummary } from '../attendance/attendanceText'
 import { selectSubjectAttendance } from '../attendance/subjectAttendance'
+import { selectUnmarkedCountBySubjectId } from '../attendance/unmarkedOccurrences'
 import { joinDetails } from '../common/text'
 import { useStudentData } from '../sync/UserSessionContext'
 import { spacing } from '../theme/tokens'
-import { useTimeFormat } from '../time/useClock'
+import { useNow, useTimeFormat } from '../time/useClock'
 import type { Occurrence } from '../timetable/occurrences'
 import { CHANGE_CHIPS, formatGroup } from '../timetable/slotText'
 import { Chip } from '../ui/Chip'
@@ -27,9 +28,11 @@ type Props = {
 
 /** The gradient card of Today, for the ongoing class or else the next one. */
 export function ClassHero({ occurrence, label, isOngoing, countdown, countdownDetail, testID, children }: Props) {
+  const now = useNow()
   const { formatTimeRange } = useTimeFormat()
   const { subject, room, group, teacher, change } = occurrence
   const attendance = useStudentData((data) => selectSubjectAttendance(data, subject.id))
+  const unmarkedCount = useStudentData((data) => selectUnmarkedCountBySubjectId(data, now).get(subject.id) ?? 0)
 
   return (
     <HeroCard testID={testID} style={styles.card}>
@@ -38,8 +41,8 @@ export function ClassHero({ occurrence, label, isOngoing, countdown, countdownDe
         {attendance && (
           <View style={styles.summary}>
             {isBelowGoal(attendance.hint) && <Icon name="alert-circle" size="sm" />}
-            <Text variant="caption" weight="medium" tabular>
-              {formatSummary(attendance)}
+            <Text variant="caption" weight="medium" tabular style={styles.summaryText}>
+              {joinDetails(formatSummary(attendance), unmarkedCount > 0 && `${unmarkedCount} not marked`)}
             </Text>
           </View>
         )}
@@ -74,7 +77,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  summary: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  summaryText: { flexShrink: 1 },
   subject: { gap: spacing.xxs },
   countdown: { alignItems: 'baseline' },
 })

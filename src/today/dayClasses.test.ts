@@ -36,3 +36,21 @@ test("a past class keeps its record's subject and time after its slot is edited"
     { subject: { name: 'Operating Systems' }, start: '10:00' },
   ])
 })
+
+describe("after an edit of today's marked class", () => {
+  const physics = buildSubject({ name: 'Physics' })
+  const slot = buildSlot()
+
+  function listClassesAfterEdit(changes) {
+    const timetable = buildTimetable({ subjects: [DEFAULT_SUBJECT, physics], slots: [{ ...slot, ...changes }] })
+    return selectDayClasses(buildStudentData({ timetable, records: [buildRecord(slot)] }), MONDAY, now).occurrences
+  }
+
+  test('it shows its new time', () => {
+    expect(listClassesAfterEdit({ start: '10:15' })).toMatchObject([{ start: '10:15' }])
+  })
+
+  test('it shows the subject that the mark counts for', () => {
+    expect(listClassesAfterEdit({ subjectId: physics.id })).toMatchObject([{ subject: { name: 'Operating Systems' } }])
+  })
+})

@@ -1,7 +1,11 @@
 import { createSelector } from 'reselect'
 
+import type { AttendanceRecord } from '../api/generated/types.gen'
+import { toRecordTarget } from '../attendance/attendanceWrites'
+import { findClassRecordInMonth } from '../attendance/classRecord'
+import { selectFindRecordExclusion } from '../attendance/recordExclusion'
 import { selectSubjectIndex } from '../attendance/subjectAttendance'
-import { findRecord } from '../sync/recordIndex'
+import { toMonth } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
 import type { LocalDate, LocalDateTime } from '../time/calendar'
 import { getDaySchedule, hasStarted, type Occurrence } from '../timetable/occurrences'
@@ -16,20 +20,29 @@ export type DayClasses = {
   unmarkedOccurrences: Occurrence[]
 }
 
-/** On a past date, a marked class shows its record's subject and times, which later timetable edits do not change. */
+/**
+ * A marked class shows the subject that its record counts for, and the record's times, which later timetable edits do
+ * not change. The exception is today's class that kept its subject, which shows its current times.
+ */
 export const selectDayClasses = createSelector(
   [
     selectSchedule,
     (data: StudentData) => data.records,
     selectSubjectIndex,
+    selectFindRecordExclusion,
     (_data: StudentData, date: LocalDate) => date,
     (_data: StudentData, _date: LocalDate, now: LocalDateTime) => now,
   ],
-  (schedule, records, subjectById, date, now): DayClasses => {
+  (schedule, records, subjectById, findExclusion, date, now): DayClasses => {
+    function findRecord(occurrence: Occurrence): AttendanceRecord | undefined {
+      return findClassRecordInMonth(records.get(toMonth(date)), findExclusion, toRecordTarget(occurrence))
+    }
+
     function applyRecord(occurrence: Occurrence): Occurrence {
-      const record = findRecord(records, occurrence)
-      if (!record?.status || date >= now.date) return occurrence
+      const record = findRecord(occurrence)
+      if (!record) return occurrence
       const subject = subjectById.get(record.subjectId) ?? occurrence.subject
+      if (date >= now.date && subject.id === occurrence.subject.id) return occurrence
       return { ...occurrence, subject, start: record.start, end: record.end }
     }
 
@@ -38,7 +51,7 @@ export const selectDayClasses = createSelector(
     return {
       occurrences: [...occurrences, ...cancelledOccurrences].map(applyRecord).sort(compareByTime),
       startedCount: startedOccurrences.length,
-      unmarkedOccurrences: startedOccurrences.filter((occurrence) => !findRecord(records, occurrence)?.status),
+      unmarkedOccurrences: startedOccurrences.filter((occurrence) => !findRecord(occurrence)),
     }
   },
 )
