@@ -106,6 +106,6 @@ export function CodeStep({ email, onChangeEmail, onUsePassword }: CodeStepProps)
 
 const styles = StyleSheet.create({
   recipient: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.md, marginRight: -spacing.sm },
-  email: { flex: 1 },
+  email: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
   countdown: { alignSelf: 'center', padding: spacing.sm },
 })

@@ -23,7 +23,9 @@ export function PasswordStep({ initialEmail, onEmailChange, onUseCode }: Passwor
     defaultValues: { email: initialEmail, password: '' },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: formSchema },
-    onSubmit: ({ value }) => signIn.mutate(formSchema.parse(value)),
+    onSubmit({ value }) {
+      if (!signIn.isPending) signIn.mutate(formSchema.parse(value))
+    },
   })
   const submitForm = (): void => void form.handleSubmit()
 

@@ -22,7 +22,10 @@ export function ProfileSetup() {
     defaultValues: { displayName: '', password: '' },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: formSchema },
-    onSubmit: ({ value }) => update.mutate(formSchema.parse(value)),
+    onSubmit({ value }) {
+      // The keyboard's key stays active, and a second password change would end the session of the first.
+      if (!update.isPending) update.mutate(formSchema.parse(value))
+    },
   })
   const submitForm = (): void => void form.handleSubmit()
 

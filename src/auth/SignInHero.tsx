@@ -1,27 +1,30 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { spacing } from '../theme/tokens'
 import { BrandMark } from '../ui/BrandMark'
 import { Text } from '../ui/Text'
+import { useFontScale } from '../ui/useFontScale'
 import { useIsKeyboardVisible } from '../ui/useIsKeyboardVisible'
 
-/** Shrinks to the name while the keyboard is open, so that the form stays in view on a small phone. */
-export function SignInHero() {
-  const isKeyboardVisible = useIsKeyboardVisible()
+/** The window heights, in points at the default text size, that fit the full hero above each kind of form. */
+const MIN_WINDOW_HEIGHTS = { shortForm: 560, tallForm: 660 }
+
+/** Shrinks to the name when the keyboard, a small phone or large text would push the form out of view. */
+export function SignInHero({ isFormTall }: { isFormTall: boolean }) {
+  const windowHeight = useWindowDimensions().height / useFontScale()
+  const isCompact = useIsKeyboardVisible() || windowHeight < MIN_WINDOW_HEIGHTS[isFormTall ? 'tallForm' : 'shortForm']
 
   return (
     <>
-      {!isKeyboardVisible && (
+      {!isCompact && (
         <View style={styles.mark}>
           <BrandMark />
         </View>
       )}
-      <Text role="heading" variant={isKeyboardVisible ? 'title' : 'display'}>
+      <Text role="heading" variant={isCompact ? 'title' : 'display'}>
         Rollbell
       </Text>
-      {!isKeyboardVisible && (
-        <Text>Scan your timetable once. Always know what is next and how many classes you can miss.</Text>
-      )}
+      {!isCompact && <Text>Scan your timetable once. Always know what is next and how many classes you can miss.</Text>}
     </>
   )
 }

@@ -1,3 +1,4 @@
+import { SignOutChip } from '../auth/SignOutChip'
 import { useIsOnline } from '../sync/useIsOnline'
 import { useSyncState, useUserSession } from '../sync/UserSessionContext'
 import { EmptyState } from '../ui/EmptyState'
@@ -19,7 +20,7 @@ export function FirstSyncScreen() {
     )
   }
   return (
-    <Screen title="Rollbell">
+    <Screen title="Rollbell" trailing={<SignOutChip />}>
       <EmptyState
         icon="cloud-offline-outline"
         tone="warning"

@@ -21,7 +21,7 @@ export function SignInScreen() {
   }
 
   return (
-    <Screen hero={<SignInHero />}>
+    <Screen hero={<SignInHero isFormTall={step !== 'email'} />}>
       <StatusBar style="light" />
       {step === 'email' && (
         <EmailStep

@@ -4,7 +4,7 @@ import { z } from 'zod'
 
 import { SubmitButton } from '../auth/SubmitButton'
 import { useUpdateProfile } from '../auth/useUpdateProfile'
-import { FormSheet } from '../timetable/FormSheet'
+import { FormSheet } from '../ui/FormSheet'
 import { useToast } from '../ui/ToastProvider'
 import { toTextFieldProps } from '../ui/toTextFieldProps'
 
@@ -37,7 +37,10 @@ export function ProfileFieldSheet({
     defaultValues: { text: initialText },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: z.object({ text: schema }) },
-    onSubmit: ({ value }) => update.mutate({ [fieldName]: schema.parse(value.text) }, { onSuccess: finishEditing }),
+    onSubmit({ value }) {
+      if (update.isPending) return
+      update.mutate({ [fieldName]: schema.parse(value.text) }, { onSuccess: finishEditing })
+    },
   })
   const isDirty = useStore(form.store, (state) => !state.isDefaultValue)
   const submitForm = (): void => void form.handleSubmit()
