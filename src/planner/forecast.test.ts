@@ -36,3 +36,7 @@ test('a class that a holiday has since cleared is not missed', () => {
 test('a class that has since been marked is not counted twice', () => {
   expect(forecastPercents([MONDAY], { records: [buildRecord(slot, { status: 'absent' })] })).toEqual([])
 })
+
+test('a class that was marked under a slot since replaced is not counted twice', () => {
+  expect(forecastPercents([MONDAY], { records: [buildRecord(buildSlot(), { status: 'absent' })] })).toEqual([])
+})

@@ -1,8 +1,9 @@
 import { calculateAttendanceSummary, type AttendanceSummary } from '../attendance/attendanceSummary'
 import { toRecordTarget } from '../attendance/attendanceWrites'
+import { isOccurrenceMarked } from '../attendance/classRecord'
 import { selectFindRecordExclusion } from '../attendance/recordExclusion'
 import { selectAttendanceBySubjectId, type SubjectAttendance } from '../attendance/subjectAttendance'
-import { findRecord, getRecordKey } from '../sync/recordIndex'
+import { getRecordKey } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
 import type { LocalDate, LocalDateTime } from '../time/calendar'
 import { hasEnded, listOccurrences, type Occurrence } from '../timetable/occurrences'
@@ -15,9 +16,7 @@ export function listRemainingOccurrences(data: StudentData, now: LocalDateTime, 
   const findExclusion = selectFindRecordExclusion(data)
   return listOccurrences(selectSchedule(data), now.date, lastDate).filter(
     (occurrence) =>
-      !hasEnded(occurrence, now) &&
-      !findRecord(data.records, occurrence)?.status &&
-      !findExclusion(toRecordTarget(occurrence)),
+      !hasEnded(occurrence, now) && !isOccurrenceMarked(data, occurrence) && !findExclusion(toRecordTarget(occurrence)),
   )
 }
 

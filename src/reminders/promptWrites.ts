@@ -1,7 +1,7 @@
 import { createRecordWrite, toRecordTarget } from '../attendance/attendanceWrites'
+import { findClassRecord } from '../attendance/classRecord'
 import type { ReminderAction } from '../services/pushGateway'
 import type { PendingWrite } from '../sync/pendingWrite'
-import { findRecord } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
 import { findReminderOccurrence } from './reminderId'
 
@@ -15,6 +15,8 @@ export function createPromptWrites(
   nowMs: number,
 ): PendingWrite[] {
   const occurrence = findReminderOccurrence(data, reminderId)
-  if (!occurrence || findRecord(data.records, occurrence)?.status === action) return []
-  return [createRecordWrite(data.records, toRecordTarget(occurrence), action, nowMs)]
+  if (!occurrence) return []
+  const target = toRecordTarget(occurrence)
+  const record = findClassRecord(data, target)
+  return record?.status === action ? [] : [createRecordWrite(data.records, record ?? target, action, nowMs)]
 }

@@ -169,6 +169,12 @@ describe('the end-of-class prompt', () => {
     expect(listPrompts(buildData({ slots: [slot] }, { settings, records: [buildRecord(slot)] }))).toEqual([])
   })
 
+  test('is skipped when the class was marked under a slot since replaced', () => {
+    const records = [buildRecord({ ...slot, id: buildSlot().id })]
+
+    expect(listPrompts(buildData({ slots: [slot] }, { settings, records }))).toEqual([])
+  })
+
   test('returns when the mark is deleted', () => {
     const records = [buildRecord(slot, { status: null })]
 

@@ -2,11 +2,11 @@ import dayjs from 'dayjs'
 
 import type { Account } from '../api/generated/types.gen'
 import { formatHint } from '../attendance/attendanceText'
+import { isOccurrenceMarked } from '../attendance/classRecord'
 import { selectAttendanceBySubjectId } from '../attendance/subjectAttendance'
 import { joinDetails } from '../common/text'
 import type { Reminder } from '../services/pushGateway'
 import { getSubjectPreference } from '../sync/applyPendingWrites'
-import { findRecord } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
 import { addDays, type LocalDate, toInstant, toLocalDateTime } from '../time/calendar'
 import type { TimeFormat } from '../time/format'
@@ -54,7 +54,7 @@ function createReminder(trigger: Trigger, data: StudentData, timeFormat: TimeFor
 
 /** Lists the notifications that should be pending at `nowMs`, earliest first. */
 export function buildReminderPlan(data: StudentData, nowMs: number, timeFormat: TimeFormat): PlannedReminder[] {
-  const { account, records } = data
+  const { account } = data
   if (account.timetableId === null) return []
   const windowEndMs = dayjs(nowMs).add(REMINDER_WINDOW_DAYS, 'day').valueOf()
   const selectWithinWindow = (triggers: Trigger[]): Trigger[] =>
@@ -67,7 +67,7 @@ export function buildReminderPlan(data: StudentData, nowMs: number, timeFormat: 
     isReminded(account, occurrence),
   )
   const promptedOccurrences = account.settings.classEndPromptOn
-    ? occurrences.filter((occurrence) => !findRecord(records, occurrence)?.status)
+    ? occurrences.filter((occurrence) => !isOccurrenceMarked(data, occurrence))
     : []
 
   const triggersByPriority = [

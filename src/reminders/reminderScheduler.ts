@@ -1,10 +1,10 @@
 import { replaceEqualDeep } from '@tanstack/react-query'
 import { createStore } from 'zustand/vanilla'
 
+import { isOccurrenceMarked } from '../attendance/classRecord'
 import { createSerialRunner } from '../common/createSerialRunner'
 import type { NotificationPermission } from '../services/pushGateway'
 import type { Services } from '../services/services'
-import { findRecord } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
 import { getTimeFormat } from '../time/format'
 import { findReminderOccurrence } from './reminderId'
@@ -30,7 +30,7 @@ type SchedulerServices = Pick<Services, 'pushGateway' | 'reportError'> & {
 /** A delivered notification is obsolete once its class is marked or no longer takes place. */
 function isDeliveredReminderObsolete(data: StudentData, reminderId: string): boolean {
   const occurrence = findReminderOccurrence(data, reminderId)
-  return !occurrence || Boolean(findRecord(data.records, occurrence)?.status)
+  return !occurrence || isOccurrenceMarked(data, occurrence)
 }
 
 /** Keeps the system's pending notifications equal to the plan for whatever `getSource` returns. */
