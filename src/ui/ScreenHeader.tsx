@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
-  subtitle: { marginTop: -spacing.sm, paddingBottom: spacing.sm, pointerEvents: 'none' },
+  subtitle: { marginTop: -spacing.sm, marginBottom: spacing.sm, pointerEvents: 'none' },
   trailing: {
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
