@@ -94,6 +94,22 @@ test("a mid-term rescan leaves a member's percentage unchanged", async ({ openAp
   expect((await fetchTimetable(user)).slots.find(({ id }) => id === slot.id)?.start).toBe('09:00')
 })
 
+test('a renamed subject that is matched at a rescan keeps one percentage', async ({ openApp }) => {
+  const { user } = await createMaintainer()
+  const [slot] = await addClasses(user, [{ subject: 'Optics Practical', weekday: 1, time: '14:00-15:00' }])
+  await putPastRecords(user, slot, ['present', 'absent'])
+  const page = await openApp(user)
+  await scanToReview(page, await renderImage(page, LAB_SHEET_HTML))
+
+  await getButton(page, 'Save timetable').click()
+  await getButton(page, 'Match Physics Lab to Optics Practical').click()
+  await confirmSave(page)
+
+  await page.getByRole('tab', { name: 'Attendance' }).click()
+  await expect(page.getByRole('button', { name: /Optics Practical.*50\.0%/ })).toBeVisible()
+  await expect(page.getByRole('button', { name: /Physics Lab/ })).toHaveCount(0)
+})
+
 test('an edited draft and its photo survive a restart', async ({ openApp }) => {
   const { user } = await createMaintainer()
   const page = await openApp(user)

@@ -7,6 +7,7 @@ import {
   expect,
   goOffline,
   joinSection,
+  setClock,
   setUpSection,
   test,
 } from '../support'
@@ -132,6 +133,10 @@ test('a rescan with doubtful rows and long names', async ({ openApp }) => {
   await captureScreen(page, 'scan-check-row')
   await getButton(page, 'Close').click()
 
+  await getButton(page, 'Save timetable').click()
+  await captureScreen(page, 'scan-save-replaced-subject')
+  await getButton(page, 'Close').click()
+
   await page.getByRole('radio', { name: 'Subjects' }).click()
   await captureScreen(page, 'scan-review-subjects')
   await page.getByRole('button', { name: /DBMS/ }).click()
@@ -140,6 +145,12 @@ test('a rescan with doubtful rows and long names', async ({ openApp }) => {
   await getButton(page, 'Merge subjects').click()
   await getButton(page, 'Save timetable').click()
   await captureScreen(page, 'scan-save-rescan')
+
+  await getButton(page, 'Close').click()
+  await page.evaluate(() => (window.standIns.device.uses24HourClock = () => false))
+  await setClock(page, { time: '13:30' })
+  await page.getByRole('radio', { name: 'Classes' }).click()
+  await captureScreen(page, 'scan-review-12-hour')
 })
 
 test('periods without times', async ({ openApp }) => {

@@ -91,6 +91,13 @@ test('12-hour clock', async ({ openApp }) => {
   await page.evaluate(() => (window.standIns.device.uses24HourClock = () => false))
   await setClock(page, { ...MONDAY, time: '13:30' })
   await captureScreen(page, 'timetable-day-12-hour')
+  await page
+    .getByRole('button', { name: /Computer Networks/ })
+    .filter({ visible: true })
+    .last()
+    .click()
+  await captureScreen(page, 'slot-edit-12-hour')
+  await page.getByRole('button', { name: 'Back', exact: true }).click()
   await page.getByRole('radio', { name: 'Week' }).click()
   await captureScreen(page, 'timetable-week-12-hour')
 })

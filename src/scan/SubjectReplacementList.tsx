@@ -11,7 +11,7 @@ export function SubjectReplacementList({ replacements, disabled, onMatch }: Prop
 
   return (
     <>
-      <SectionLabel title="New subjects count attendance from zero" />
+      <SectionLabel title="Same subject? Match it to keep its attendance" />
       <RowGroup>
         {replacements.map((replacement) => {
           const { newSubject, storedSubject } = replacement
@@ -19,12 +19,12 @@ export function SubjectReplacementList({ replacements, disabled, onMatch }: Prop
             <ListRow
               key={newSubject.id}
               title={newSubject.name}
-              subtitle={`In place of ${storedSubject.name}`}
+              subtitle={`New, in place of ${storedSubject.name}`}
               action={
                 <Chip
-                  label="Same subject"
+                  label="Match"
                   icon="link-outline"
-                  aria-label={`Same subject: ${newSubject.name} is ${storedSubject.name}`}
+                  aria-label={`Match ${newSubject.name} to ${storedSubject.name}`}
                   disabled={disabled}
                   onPress={() => onMatch(replacement)}
                 />

@@ -168,7 +168,7 @@ test('the confirmation matches a new subject to the one whose classes it takes',
   await openReview([{ subject: 'OS' }], { timetable: buildTimetable({ slots: [buildSlot()] }) })
   await pressByRole('button', 'Save timetable')
 
-  await pressByRole('button', 'Same subject: OS is Operating Systems')
+  await pressByRole('button', 'Match OS to Operating Systems')
 
   expect(screen.getByText('No class changes')).toBeOnTheScreen()
 })
