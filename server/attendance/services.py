@@ -30,9 +30,10 @@ def put_record(
     """
     require_date_begun(date)
     user = lock_user(user)
-    timetable_id = get_object_or_404(Slot, id=slot_id).timetable_id
-    get_enrollment(user, timetable_id)
-    if not Subject.objects.filter(id=subject_id, timetable_id=timetable_id).exists():
+    slot = get_object_or_404(Slot, id=slot_id)
+    get_enrollment(user, slot.timetable_id)
+    timetable_subjects = Subject.objects.filter(timetable_id=slot.timetable_id)
+    if subject_id != slot.subject_id and not timetable_subjects.filter(id=subject_id).exists():
         raise InvalidFieldError("subjectId", "Must be a subject of the slot's timetable.")
 
     record = user.attendance_records.filter(slot_id=slot_id, date=date).first()

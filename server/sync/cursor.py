@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Self
 from uuid import UUID
 
@@ -40,3 +40,6 @@ class Cursor:
             and 0 <= self.timetable_revision <= current.timetable_revision
             and 0 <= self.record_revision <= current.record_revision
         )
+
+    def lacks_only_records(self, current: Self) -> bool:
+        return self.can_advance_to(current) and replace(self, record_revision=current.record_revision) == current

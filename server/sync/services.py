@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from typing import Any
 
 from django.shortcuts import get_object_or_404
@@ -18,12 +19,17 @@ def read_cursor(user: User) -> Cursor:
     return Cursor(user.sync_epoch, len(revisions), user.account_revision, sum(revisions), user.record_revision)
 
 
+def load_new_records(user: User, previous: Cursor, current: Cursor) -> list[Mapping[str, Any]]:
+    """Needs no transaction, because a record that is written after `current` was read is left for the next sync."""
+    records = user.attendance_records.filter(revision__range=(previous.record_revision + 1, current.record_revision))
+    return list(records.order_by("revision").values(*RECORD_FIELDS))
+
+
 @read_from_one_snapshot()
-def load_changes(user: User, since: str) -> dict[str, Any]:
+def load_changes(user: User, previous: Cursor | None) -> dict[str, Any]:
     """Returns the fields of `SyncResultSerializer`."""
     user = get_object_or_404(User, pk=user.pk)
     current = read_cursor(user)
-    previous = Cursor.decode(since)
     if previous and not previous.can_advance_to(current):
         previous = None
 

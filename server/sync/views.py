@@ -3,8 +3,10 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.requests import AuthenticatedRequest
+from attendance.serializers import AttendanceRecordSerializer
 from core.schema import describe_operation
 from sync import services
+from sync.cursor import Cursor
 from sync.serializers import SyncResultSerializer
 
 
@@ -16,8 +18,14 @@ class SyncView(APIView):
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """Returns what changed since the cursor, or a snapshot when the cursor is absent or cannot be continued."""
-        since = request.query_params.get("since", "")
-        if since and since == services.read_cursor(request.user).encode():
-            # Nearly all traffic ends here, so this reply skips building the nested serializers.
-            return Response({"cursor": since, "isSnapshot": False, "account": None, "timetables": None, "records": []})
-        return Response(SyncResultSerializer(services.load_changes(request.user, since)).data)
+        previous = Cursor.decode(request.query_params.get("since", ""))
+        current = services.read_cursor(request.user)
+        if previous is None or not previous.lacks_only_records(current):
+            return Response(SyncResultSerializer(services.load_changes(request.user, previous)).data)
+
+        # Idle polls and the sync after a mark are nearly all of the traffic, so they skip the nested serializers.
+        reply = {"cursor": current.encode(), "isSnapshot": False, "account": None, "timetables": None, "records": []}
+        if previous != current:
+            records = services.load_new_records(request.user, previous, current)
+            reply["records"] = AttendanceRecordSerializer(records, many=True).data
+        return Response(reply)

@@ -31,6 +31,15 @@ def test_idle_sync_costs_one_query_beyond_authentication(member_client, cursor, 
         get_sync(member_client, cursor)
 
 
+def test_sync_after_a_mark_costs_two_queries_beyond_authentication(
+    campus, member_client, cursor, django_assert_num_queries
+):
+    api.put_record(member_client, campus.slot)
+
+    with django_assert_num_queries(3):
+        get_sync(member_client, cursor)
+
+
 def test_mark_sends_only_that_record(campus, member_client):
     api.put_record(member_client, campus.slot, date="2027-01-04")
     cursor = get_sync(member_client)["cursor"]
@@ -132,6 +141,23 @@ def test_save_that_commits_between_two_queries_of_a_sync_arrives_whole(campus, m
 
     timetables = [during["timetables"][0], after["timetables"][0]]
     assert [(len(item["subjects"]), len(item["slots"])) for item in timetables] == [(1, 1), (2, 2)]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_record_that_commits_after_the_cursor_is_read_arrives_with_the_next_sync(campus, member_client, cursor):
+    api.put_record(member_client, campus.slot, date="2027-01-04")
+
+    def mark_before_records_are_read(execute, sql, params, many, context):
+        if 'FROM "attendance_attendancerecord"' in sql:
+            run_concurrently(lambda: api.put_record(member_client, campus.slot, date="2027-01-11"))
+        return execute(sql, params, many, context)
+
+    with connection.execute_wrapper(mark_before_records_are_read):
+        during = get_sync(member_client, cursor)
+    after = get_sync(member_client, during["cursor"])
+
+    dates = [[record["date"] for record in result["records"]] for result in (during, after)]
+    assert dates == [["2027-01-04"], ["2027-01-11"]]
 
 
 def test_snapshot_is_compressed(member_client):
