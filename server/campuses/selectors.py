@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, QuerySet
+from django.db.models import Count, OuterRef, QuerySet, Subquery, Sum
 from django.db.models.functions import Lower
 from django.shortcuts import get_object_or_404
 
@@ -11,11 +11,7 @@ from campuses.models import Batch, CampusEntry, College, Membership, Section
 from campuses.names import build_search_text, rank_match
 from core.errors import ApiError, ErrorCode
 
-MEMBERSHIP_LOOKUP_BY_MODEL: dict[type[CampusEntry], str] = {
-    College: "section__batch__college_id",
-    Batch: "section__batch_id",
-    Section: "section_id",
-}
+SECTION_LOOKUP_BY_MODEL: dict[type[CampusEntry], str] = {College: "batch__college_id", Batch: "batch_id", Section: "id"}
 
 
 @dataclass(frozen=True)
@@ -63,8 +59,12 @@ def summarize_entry(entry: CampusEntry) -> EntrySummary:
 
 
 def count_members(model: type[CampusEntry], entry_ids: list[UUID]) -> dict[UUID, int]:
-    lookup = MEMBERSHIP_LOOKUP_BY_MODEL[model]
-    return dict(Membership.objects.filter(**{f"{lookup}__in": entry_ids}).values_list(lookup).annotate(Count("pk")))
+    lookup = SECTION_LOOKUP_BY_MODEL[model]
+    # A count for each section reads only the index, whereas a join would hash every membership of the colleges.
+    memberships = Membership.objects.filter(section=OuterRef("id")).values("section")
+    section_size = Subquery(memberships.annotate(member_count=Count("*")).values("member_count"))
+    sections = Section.objects.filter(**{f"{lookup}__in": entry_ids})
+    return dict(sections.values_list(lookup).annotate(member_count=Sum(section_size, default=0)))
 
 
 def list_members(user: User, section_id: UUID, limit: int, offset: int, search: str = "") -> Page:
