@@ -28,11 +28,12 @@ def _read_layout(layout: Layout, text_height: float) -> list[Entry]:
 
 
 def _combine_candidates(candidates: list[list[Entry]]) -> list[Entry]:
-    """Take the candidate with the most cells, and add any that continues its week in a second table."""
+    """Take the candidate with the most cells, and add any grid that continues its week."""
     entries: list[Entry] = []
     for candidate in sorted(candidates, key=lambda entries: len({entry.cell for entry in entries}), reverse=True):
         weekdays = {entry.cell.weekday for entry in entries}
-        if not any(entry.cell.weekday in weekdays or _overlaps_any(entry, entries) for entry in candidate):
+        is_new = not any(entry.cell.weekday in weekdays or _overlaps_any(entry, entries) for entry in candidate)
+        if not entries or (is_new and not any(entry.cell.is_single_class for entry in candidate)):
             entries += candidate
     return entries
 

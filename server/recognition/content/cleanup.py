@@ -123,7 +123,8 @@ def _remove_leading_numbers(texts: list[str]) -> list[str]:
 
 
 def _correct_group_digits(text: str) -> str:
-    """Read "AI" or "Bl" as "A1" or "B1" in a cell that also names group A2 or B2."""
+    """Read "B 1:" as "B1:", and "AI" as "A1" in a cell that also names group A2."""
+    text = re.sub(r"\b([A-HPST]) ([1-9])(?= ?[:)])", r"\1\2", text)
     for letter in set(re.findall(r"\b([A-HPST])[2-9]\b", text)):
         if not re.search(rf"\b{letter}1\b", text):
             text = re.sub(rf"\b{letter}[Il]\b", f"{letter}1", text, count=1)

@@ -54,6 +54,6 @@ class Legend:
     def find_teacher(self, initials: str) -> str | None:
         listed_names = {teacher.name for teacher in self.teachers if initials in teacher.initials}
         names = listed_names or {
-            teacher.name for teacher in self.teachers if is_acronym(initials, re.sub(TITLE, "", teacher.name))
+            teacher.name for teacher in self.teachers if is_acronym(initials, re.sub(TITLE, "", teacher.name).strip())
         }
         return names.pop() if len(names) == 1 else None

@@ -19,7 +19,7 @@ _SEGMENT_SEPARATOR_PATTERN = re.compile(
     rf"|(?={TITLE} ?[A-Z])"
 )
 _KEY_PATTERN = re.compile(r"(?=(?:.*[A-Z]){2})[A-Za-z&.+]{2,6}(?:[ -]?(?:[IV]+|\d))?(?: (?i:lab))?")
-_TEACHER_HEADING_PATTERN = re.compile(r"(?i)\b(?:faculty|teacher|staff|instructor|lecturer)")
+_TEACHER_HEADING_PATTERN = re.compile(rf"^(?!.*{TITLE}).*\b(?i:faculty|teacher|staff|instructor|lecturer)")
 _ROOM_HEADING_PATTERN = re.compile(r"(?i)(?:venue|(?:class ?)?room(?: no)?)\.?")
 _HEADING_PATTERN = re.compile(
     r"(?i)\b(?:department|college|university|institute|time ?table|semester|co-?ordinator|principal)\b"

@@ -19,62 +19,57 @@ def split_parallel_classes(chunks: Sequence[Chunk], conventions: Conventions) ->
 
 
 def _starts_class(chunk: Chunk, current: list[Chunk], following: Sequence[Chunk], conventions: Conventions) -> bool:
-    first_chunk = next((earlier for earlier in current if earlier.head), None)
-    if first_chunk is None or first_chunk.head is None:
+    heads = [earlier.head for earlier in current if earlier.head]
+    if not heads:
         return False
     if chunk.head is None:
         # Where each class opens with its group on a line of its own, a group opens the next class.
-        opens_with_group = current[0] is not first_chunk and current[0].has(Kind.GROUP)
+        opens_with_group = current[0].head is None and current[0].has(Kind.GROUP)
         return opens_with_group and chunk.has(Kind.GROUP) and any(later.head for later in following)
     if chunk.has(Kind.GROUP) and any(earlier.has(Kind.GROUP) for earlier in current):
         return True
     if chunk.head.kind is Kind.CODE:
-        return _is_parallel_code(chunk.head, current, conventions)
-    if first_chunk.head.kind is Kind.CODE and not any(_is_text_head(earlier) for earlier in current):
+        return _is_parallel_code(chunk.head, heads[0], conventions)
+    if all(head.kind is Kind.CODE for head in heads):
         return chunk.separator is Separator.SLASH and conventions.is_subject(chunk.head.text)
-    return _is_parallel_text(chunk, chunk.head, first_chunk, current, conventions)
+    if _completes_known_subject(chunk.head, chunk.separator, current[-1], conventions):
+        return False
+    if conventions.is_subject(chunk.head.text):
+        return not conventions.legend.is_same_course(chunk.head.text, heads[0].text)
+    return _is_written_as_class(chunk, chunk.head.text, current, conventions)
 
 
-def _is_text_head(chunk: Chunk) -> bool:
-    return chunk.head is not None and chunk.head.kind is Kind.TEXT
-
-
-def _is_parallel_code(code: Field, current: list[Chunk], conventions: Conventions) -> bool:
-    first_head = next(chunk.head for chunk in current if chunk.head)
+def _is_parallel_code(code: Field, first_head: Field, conventions: Conventions) -> bool:
     if first_head.kind is not Kind.CODE or normalize_key(code.text) in conventions.room_keys:
         return False
     is_same_shape = re.sub(r"\d", "9", code.text) == re.sub(r"\d", "9", first_head.text)
     return conventions.is_subject(code.text) or is_same_shape
 
 
-def _is_parallel_text(
-    chunk: Chunk, head: Field, first_chunk: Chunk, current: list[Chunk], conventions: Conventions
-) -> bool:
-    previous = current[-1]
-    is_wrapped = chunk.separator is Separator.LINE and previous.fields[-1].kind is Kind.TEXT
-    if is_wrapped and conventions.is_subject(f"{previous.fields[-1].text} {head.text}"):
-        return False
-    if conventions.is_subject(head.text):
-        return first_chunk.head is None or not conventions.legend.is_same_course(head.text, first_chunk.head.text)
+def _completes_known_subject(head: Field, separator: Separator, previous: Chunk, conventions: Conventions) -> bool:
+    is_wrapped = separator is Separator.LINE and previous.fields[-1].kind is Kind.TEXT
+    return is_wrapped and conventions.is_subject(f"{previous.fields[-1].text} {head.text}")
+
+
+def _is_written_as_class(chunk: Chunk, head_text: str, current: list[Chunk], conventions: Conventions) -> bool:
+    """Decide by form alone whether `chunk` is another class, when `head_text` is a subject nowhere else."""
+    first_chunk, previous = next(earlier for earlier in current if earlier.head), current[-1]
     is_beside_subject = chunk.separator is Separator.SLASH and previous is first_chunk
-    if has_building_word(chunk.text) or (
-        is_person_name(head.text) and not chunk.has(Kind.GROUP) and not is_beside_subject
-    ):
+    is_teacher = is_person_name(head_text) and not chunk.has(Kind.GROUP) and not is_beside_subject
+    if is_teacher or has_building_word(chunk.text):
         return False
-    signature = [(field.kind, field.is_bracketed) for field in chunk.fields]
-    if len(signature) > 1 and signature == [(field.kind, field.is_bracketed) for field in first_chunk.fields]:
+    if len(chunk.fields) > 1 and _describe_form(chunk) == _describe_form(first_chunk):
         return True
-    if chunk.separator is Separator.SLASH:
-        # After the subject's own line, a slash lists teachers or rooms.
-        is_teacher_list = (
-            any(earlier.separator is not Separator.SLASH for earlier in current[1:])
-            and not chunk.has(Kind.QUALIFIER)
-            or (previous is not first_chunk and is_initials(head.text))
-        )
-        return (
-            len(head.text) > 1
-            and not conventions.has_slashed_fields
-            and not is_teacher_list
-            and previous.head is not None
-        )
-    return chunk.has(Kind.GROUP) and previous.fields[-1].kind is not Kind.TEXT and not is_initials(head.text)
+    if chunk.separator is not Separator.SLASH:
+        return chunk.has(Kind.GROUP) and previous.fields[-1].kind is not Kind.TEXT and not is_initials(head_text)
+    # Below the subject's own line, or after a teacher, a slash lists teachers or rooms.
+    is_below_subject = any(earlier.separator is not Separator.SLASH for earlier in current[1:])
+    is_further_teacher = previous is not first_chunk and is_initials(head_text)
+    is_detail = (
+        conventions.has_slashed_fields or is_further_teacher or (is_below_subject and not chunk.has(Kind.QUALIFIER))
+    )
+    return not is_detail and len(head_text) > 1 and previous.head is not None
+
+
+def _describe_form(chunk: Chunk) -> list[tuple[Kind, bool]]:
+    return [(field.kind, field.is_bracketed) for field in chunk.fields]

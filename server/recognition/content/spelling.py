@@ -54,6 +54,8 @@ def _is_misreading(entry: Entry, spelling: str, occurrence_count: int) -> bool:
     if _NUMBERING_PATTERN.findall(entry.label) != _NUMBERING_PATTERN.findall(spelling):
         return False
     is_doubtful = entry.cell.confidence < CERTAIN_CONFIDENCE
-    # A word has fewer near neighbours than an abbreviation, but "Microeconomics" has one, so it must occur only once.
-    is_rare_word = bool(entry.name) and occurrence_count == 1 and len(key) >= MIN_FUZZY_LENGTH
+    # Similar words that are both real differ at the start, as "Microeconomics" and "Macroeconomics" do.
+    is_rare_word = (
+        bool(entry.name) and occurrence_count == 1 and len(key) >= MIN_FUZZY_LENGTH and key[:2] == other_key[:2]
+    )
     return len(key) >= 3 and distance <= 1 + len(key) // 15 and (is_doubtful or is_rare_word)

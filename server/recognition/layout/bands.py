@@ -16,10 +16,11 @@ def calculate_bands(page: Page, headings: Sequence[TextLine], axis: Axis, body_s
     centers = [heading.box.get_span(axis).center for heading in headings]
     pitch = median(later - earlier for earlier, later in pairwise(centers))
     start, end = headings[0].cell.get_span(axis).start, headings[-1].cell.get_span(axis).end
-    is_ruled = sum(
-        heading.cell.get_span(axis).end < center for heading, center in zip(headings, centers[1:], strict=False)
+    ruled_count = sum(
+        earlier.cell.get_span(axis).end < later.box.get_span(axis).center for earlier, later in pairwise(headings)
     )
-    max_reach = pitch * (2.5 if 2 * is_ruled >= len(inner_edges) else 1)
+    # A cell edge further out than this is the page's edge or belongs to something else.
+    max_reach = pitch * (2.5 if 2 * ruled_count >= len(inner_edges) else 1)
     if centers[0] - start > max_reach:
         start = centers[0] - min(pitch, 2 * (inner_edges[0][0] - centers[0])) / 2
     if end - centers[-1] > max_reach:

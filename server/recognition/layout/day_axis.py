@@ -20,7 +20,7 @@ class DayBand:
 
 @dataclass(frozen=True)
 class DayAxis:
-    """Days follow one another along `axis`. `is_uncertain` is True when headings number the days without naming them."""
+    """Days follow one another along `axis`. `is_uncertain` is True when the headings only number the days."""
 
     axis: Axis
     bands: tuple[DayBand, ...]

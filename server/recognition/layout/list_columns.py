@@ -14,7 +14,7 @@ from recognition.page import Page, TextLine, enclose_lines, join_text, merge_row
 class _Role(Enum):
     """Each value matches the headings of that role. The first role that matches applies."""
 
-    OTHER = r"#|nbr|crn|status|credit|hours|units$|seats|section|^sec|session|campus|mode|dates?\b|grad|level|s\.? ?no|\bid$"
+    OTHER = r"(?<!room )#|nbr|crn|status|credit|hours|units$|seats|^sec|session|campus|mode|dates?\b|grad|s\. ?no"
     TEACHER = r"instructor|faculty|teacher|lecturer|professor|staff"
     ROOM = r"room|location|venue|where|building|bldg|place"
     GROUP = r"group|batch"
@@ -45,7 +45,7 @@ class ListColumns:
     heading_lines: frozenset[TextLine] = frozenset()
 
     def format_record(self, lines: Sequence[TextLine]) -> str:
-        """Return the text of one record. It starts with a paragraph break if the headings show that it has no course."""
+        """Return the text of one record. It starts with a paragraph break if its course columns are empty."""
         lines = [line for line in lines if line.text]
         if not self.columns:
             columns = group_aligned(lines, lambda line: line.box.x)

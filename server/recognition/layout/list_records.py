@@ -19,28 +19,21 @@ class Anchor:
 
 
 def find_anchors(page: Page) -> list[Anchor]:
-    anchors: list[Anchor] = []
-    used_lines: set[TextLine] = set()
-    timed_lines = [line for line in page.lines if find_times(line.text)]
-    for line in [
-        row_line
-        for row in group_aligned(timed_lines, lambda line: line.box.y)
-        for row_line in sorted(row, key=lambda line: line.box.x.start)
-    ]:
-        if line in used_lines:
-            continue
-        continuations = [
-            other for other in timed_lines if other not in used_lines and _can_continue(line, other, page.text_height)
-        ]
-        for source_lines in [(line,), *((line, other) for other in continuations)]:
-            time, text = extract_time_range(" ".join(source.text for source in source_lines), allows_bare_hours=True)
-            if time:
-                anchors.append(
-                    Anchor(time, replace(line, text=text.strip(), box=enclose_lines(source_lines)), source_lines)
-                )
-                used_lines.update(source_lines)
-                break
+    rows = group_aligned((line for line in page.lines if find_times(line.text)), lambda line: line.box.y)
+    remaining_lines = [line for row in rows for line in sorted(row, key=lambda line: line.box.x.start)]
+    anchors = []
+    while remaining_lines:
+        line = remaining_lines.pop(0)
+        pairs = [(line, other) for other in remaining_lines if _can_continue(line, other, page.text_height)]
+        if anchor := next(filter(None, map(_create_anchor, [(line,), *pairs])), None):
+            anchors.append(anchor)
+            remaining_lines = [other for other in remaining_lines if other not in anchor.source_lines]
     return anchors
+
+
+def _create_anchor(lines: tuple[TextLine, ...]) -> Anchor | None:
+    time, text = extract_time_range(" ".join(line.text for line in lines), allows_bare_hours=True)
+    return Anchor(time, replace(lines[0], text=text.strip(), box=enclose_lines(lines)), lines) if time else None
 
 
 def _can_continue(line: TextLine, other: TextLine, text_height: float) -> bool:

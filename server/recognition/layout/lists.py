@@ -25,12 +25,12 @@ def detect_list_layout(page: Page) -> Layout:
     anchor_lines = {line for anchor in anchors for line in anchor.source_lines}
     columns = find_list_columns(page, anchors[0].line)
     other_lines = [line for line in page.lines if line not in anchor_lines and line not in columns.heading_lines]
-    day_headings = _find_day_headings(page)
+    day_headings = _find_day_headings(page, anchors)
     cells: list[Cell] = []
     for anchor, span in zip(anchors, find_record_spans(page, anchors), strict=True):
         lines = [anchor.line, *(line for line in other_lines if span.contains(line.box.y.center))]
         box, confidence = enclose_lines(lines), min(line.confidence for line in lines)
-        weekdays, lines = _extract_weekdays(anchor, lines)
+        weekdays, lines = _extract_weekdays(anchor, lines, has_day_headings=len(day_headings) >= 2)
         if weekdays:
             lines += [
                 line
@@ -43,7 +43,7 @@ def detect_list_layout(page: Page) -> Layout:
             for weekday in weekdays or _find_heading_weekday(anchor, day_headings, page.text_height)
         ]
     outside_lines = [line for line in other_lines if not any(cell.box.contains_center(line.box) for cell in cells)]
-    return Layout(tuple(_inherit_courses(cells, page)), tuple(outside_lines))
+    return Layout(tuple(_inherit_course(cell, page) for cell in cells), tuple(outside_lines))
 
 
 def _spans_meetings(line: TextLine, anchor: Anchor, text_height: float) -> bool:
@@ -56,33 +56,37 @@ def _spans_meetings(line: TextLine, anchor: Anchor, text_height: float) -> bool:
     )
 
 
-def _find_day_headings(page: Page) -> list[TextLine]:
-    """Return the weekdays that stand one to a row. Those side by side head a grid's columns, or are tabs."""
+def _find_day_headings(page: Page, anchors: Sequence[Anchor]) -> list[TextLine]:
+    """Return the weekdays that can head records. Those side by side head a grid's columns, or are tabs."""
     rows = group_aligned((line for line in page.lines if parse_weekday_label(line.text)), lambda line: line.box.y)
-    return [row[0] for row in rows if len(row) == 1]
+    return [line for line, *others in rows if not others and not _heads_grid_row(line, page, anchors)]
 
 
-def _inherit_courses(cells: Sequence[Cell], page: Page) -> list[Cell]:
-    """Give a meeting that names no course the course above it, as portals list several meetings under one title."""
-    titles = sorted(
-        (line for line in page.lines if _COURSE_TITLE_PATTERN.match(line.text)), key=lambda line: line.box.y.center
+def _heads_grid_row(heading: TextLine, page: Page, anchors: Sequence[Anchor]) -> bool:
+    """Return whether `heading` is in a ruled row that has further cells but no time range."""
+    has_neighbour = any(
+        heading.cell.y.contains(line.box.y.center) and line.box.x.center > heading.cell.x.end for line in page.lines
     )
-    completed_cells = []
-    for cell in cells:
-        titles_above = [title for title in titles if title.box.y.center < cell.box.y.start]
-        has_course = any(cell.box.contains_center(title.box) for title in titles) or not cell.text.startswith(
-            PARAGRAPH_BREAK
-        )
-        completed_cells.append(
-            cell if has_course or not titles_above else replace(cell, text=titles_above[-1].text + cell.text)
-        )
-    return completed_cells
+    return has_neighbour and not any(heading.cell.y.contains(anchor.line.box.y.center) for anchor in anchors)
 
 
-def _extract_weekdays(anchor: Anchor, lines: list[TextLine]) -> tuple[tuple[int, ...], list[TextLine]]:
+def _inherit_course(cell: Cell, page: Page) -> Cell:
+    """Give a meeting that names no course the course above it, as portals list several meetings under one title."""
+    if not cell.text.startswith(PARAGRAPH_BREAK):
+        return cell
+    titles = [
+        line for line in page.lines if _COURSE_TITLE_PATTERN.match(line.text) and line.box.y.center < cell.box.y.start
+    ]
+    return replace(cell, text=max(titles, key=lambda title: title.box.y.center).text + cell.text) if titles else cell
+
+
+def _extract_weekdays(
+    anchor: Anchor, lines: list[TextLine], *, has_day_headings: bool
+) -> tuple[tuple[int, ...], list[TextLine]]:
     """Return the weekdays that the record itself names, and its other lines."""
     weekdays, text = extract_day_code(anchor.line.text)
-    if weekdays:
+    # Under day headings, a lone "T" or "S" is more likely a tutorial or a teacher's initial.
+    if len(weekdays) > 1 or (weekdays and not has_day_headings):
         return weekdays, [replace(anchor.line, text=text), *lines[1:]]
     code_lines = [line for line in lines[1:] if _is_day_code(line.text)]
     # A weekday on a row of its own is the heading of the records below it.

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import pairwise
 from statistics import median
 
 from recognition.geometry import Axis, Box, Span, group_aligned
@@ -20,7 +21,7 @@ def find_time_headings(page: Page, days: DayAxis) -> list[TextLine]:
     """Return one line for each heading that holds a time, in order along the time axis."""
     axis = days.axis.perpendicular
     lines = [part for line in _select_header_lines(page, days) for part in _split_joined_headings(line, axis)]
-    timed_lines = _select_nearest_strip([line for line in lines if find_times(line.text)], days, page.text_height)
+    timed_lines = _select_fullest_strip([line for line in lines if find_times(line.text)], days, page.text_height)
     if not timed_lines:
         return []
     strip = enclose_lines(timed_lines).get_span(days.axis).expand(1.2 * page.text_height)
@@ -55,7 +56,7 @@ def _select_header_lines(page: Page, days: DayAxis) -> list[TextLine]:
     ]
 
 
-def _select_nearest_strip(lines: list[TextLine], days: DayAxis, text_height: float) -> list[TextLine]:
+def _select_fullest_strip(lines: list[TextLine], days: DayAxis, text_height: float) -> list[TextLine]:
     """Drop stray times, such as a date in the title or the clock in a status bar."""
     strips: list[list[TextLine]] = []
     for group in group_aligned(lines, lambda line: line.box.get_span(days.axis)):
@@ -96,8 +97,7 @@ def _join_wrapped_headings(headings: list[TextLine], axis: Axis, text_height: fl
     """Join the start and end of a range that stand on separate lines."""
     cell_sizes = {line: len(group) for group in group_by_cell(headings) for line in group}
     gaps = [
-        -earlier.box.get_span(axis).measure_overlap(later.box.get_span(axis))
-        for earlier, later in zip(headings, headings[1:], strict=False)
+        -earlier.box.get_span(axis).measure_overlap(later.box.get_span(axis)) for earlier, later in pairwise(headings)
     ]
     joined: list[TextLine] = headings[:1]
     for heading, gap in zip(headings[1:], gaps, strict=True):

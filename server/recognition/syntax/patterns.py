@@ -22,7 +22,8 @@ _FIELD_ALTERNATIVES = (
     rf"(?P<teacher_titled>{TITLE} ?[A-Z][A-Za-z. ]*?(?= [A-Z]*[ -]?\d| ?[^A-Za-z. ]| Room|$))",
     r"(?P<teacher_honorific>[A-Z]\w+ (?i:sir|ma'?a?m|madam))",
     r"(?i:room(?: ?no\.?)?|venue|location|loc) ?:[ -]*(?P<room_labelled>.+)",
-    r"(?:(?i:(?:class ?)?room|rm|r\.? ?no)[ .]*(?i:no)?[ .:#-]*|R ?[#:] ?|@ ?)(?P<room_numbered>[A-Z]{0,4}[ -]?\d[\w.-]*)",
+    r"(?:(?i:(?:class ?)?room|rm|r\.? ?no)[ .]*(?i:no)?[ .:#-]*|R ?[#:] ?|@ ?)"
+    r"(?P<room_numbered>[A-Z]{0,4}[ -]?\d[\w.-]*)",
     r"(?P<room_hall>(?:L[HT][A-Z]?|CR|NB|(?i:hall))[ -]?[A-Z]?\d[\w.-]*)",
     r"(?i:batch|group|grp|gr)[ .:-]*(?P<group_labelled>[A-Z]?-?\d{1,2}|[A-Z]|I{1,3}|IV)",
     r"(?P<group_suffixed>[A-Z]\d?)[ -](?i:batch|group)",
@@ -30,17 +31,23 @@ _FIELD_ALTERNATIVES = (
     rf"(?P<group_bare>{_GROUP}(?: ?[,&+] ?{_FURTHER_GROUP})*|[BG]-[1-9])",
     r"(?P<room_lab>(?i:lab)[ -]?(?!0\d\d)[A-Z]{0,2}-?\d{2,4}[A-Z]?)",
     # The suffix is a section, a term or the credits.
-    rf"(?P<code>{CODE})(?:(?: ?- ?|\.)(?:\d{{1,3}}[A-Z]{{0,2}}|[A-Z]\d{{0,2}}(?<![A-H][1-9]))| [FSY]$| \d\.\d\d| 0\d\d?)?",
+    rf"(?P<code>{CODE})(?:(?: ?- ?|\.)(?:\d{{1,3}}[A-Z]{{0,2}}|[A-Z]\d{{0,2}}(?<![A-H][1-9]))"
+    r"| [FSY]$| \d\.\d\d| 0\d\d?)?",
     r"(?P<room_bare>[A-Z] ?-? ?\d{3,4}[A-Z]?|[A-Z]-?\d\d|\d{3,4}[A-Z]?|[A-Z]{2,3}-?\d\d)",
     r"(?P<qualifier>(?i:lab(?:oratory|s)?|practicals?|prac|tutorials?|tut|lecture|lect?|recitation|discussion)|DIS|REC)"
     r"(?: ?0\d{1,3}| \d{4})?",
 )
 FIELD_PATTERN = re.compile(rf"(?<![A-Za-z\d])(?:{'|'.join(_FIELD_ALTERNATIVES)})(?![A-Za-z\d])")
 
-# Line breaks, slashes, pluses and commas, except inside brackets.
-SEPARATOR_PATTERN = re.compile(
-    rf"(\s*\n\s*\n\s*|\s*(?:[|;]|(?!(?<=UI)/UX|(?<=TCP)/IP|(?<=AI)/ML|(?<=CAD)/CAM|(?<=\bI)/O\b)/+|(?<!\+)\+(?=\s*\w))\s*|\s*\n\s*|,(?! ?{_FURTHER_GROUP})\s*)(?![^()\[\]]*[)\]])"
+_SEPARATOR_ALTERNATIVES = (
+    r"\s*\n\s*\n\s*",
+    r"\s*(?!(?<=UI)/UX|(?<=TCP)/IP|(?<=AI)/ML|(?<=CAD)/CAM|(?<=\bI)/O\b)[/|;]+\s*",
+    r"\s*(?<!\+)\+(?=\s*\w)\s*",
+    r"\s*\n\s*",
+    rf",(?! ?{_FURTHER_GROUP})\s*",
 )
+# Nothing separates inside brackets.
+SEPARATOR_PATTERN = re.compile(rf"({'|'.join(_SEPARATOR_ALTERNATIVES)})(?![^()\[\]]*[)\]])")
 BRACKET_PATTERN = re.compile(r"[(\[{]+([^()\[\]{}]*)(?:[)\]}]+|$)")
 
 _NOISE_ALTERNATIVES = (
@@ -49,7 +56,8 @@ _NOISE_ALTERNATIVES = (
     r"\(\d{5}\)|(?i:\bcrn\b[ :#]*\d+)",
     r"(?i:\bw(?:ee)?ks?\b[ :]*\d[\d, -]*)",
     r"(?i:\bsec(?:tion|t)?(?:[ .:-]+(?:[a-z]\d{0,2}|\d+[a-z]?)|\d+\w*)\b|\bterm [a-z]\b)",
-    r"(?i:\(?\b(?:in[ -]person|(?:online )?a?synchronous|face[ -]to[ -]face)\b\)?|\btime ?:|\b\d+ (?:more|credits?|units?)\b)",
+    r"(?i:\(?\b(?:in[ -]person|(?:online )?a?synchronous|face[ -]to[ -]face)\b\)?)",
+    r"(?i:\btime ?:|\b\d+ (?:more|credits?|units?)\b)",
     r"[<\u2190]-*|-*[>\u2192]|-{2,}|[*=]+|_{2,}",
 )
 NOISE_PATTERN = re.compile("|".join(_NOISE_ALTERNATIVES))

@@ -47,7 +47,7 @@ class TimeRange:
 
     @property
     def is_plausible(self) -> bool:
-        return MIN_CLASS_MINUTES <= self.end - self.start <= MAX_CLASS_MINUTES and self.end < 2 * NOON
+        return MIN_CLASS_MINUTES <= self.end - self.start <= MAX_CLASS_MINUTES and 0 <= self.start < self.end < 2 * NOON
 
 
 def find_times(text: str) -> list[WrittenTime]:
@@ -69,17 +69,14 @@ def extract_time_range(text: str, *, allows_bare_hours: bool = False) -> tuple[T
     for start, end in pairwise(_scan_times(text)):
         before, after = text[: start.start_index], text[end.end_index :]
         is_bracketed = before.rstrip().endswith("(") and after.lstrip().startswith(")")
-        is_adjacent = start.is_explicit and end.is_explicit and not text[start.end_index : end.start_index].strip()
-        is_at_edge = (not before or before.endswith(": ")) and after[:1] in " :" or (not after and before.endswith(" "))
-        is_marked = (
-            start.is_explicit
-            or end.is_explicit
-            or is_bracketed
-            or (allows_bare_hours and is_at_edge and end.end_index - start.start_index <= 8)
+        is_leading = (not before or before.endswith(": ")) and after[:1] in " :"
+        is_trailing = not after and before.endswith(" ")
+        is_clock = (
+            start.is_explicit or end.is_explicit or is_bracketed or (allows_bare_hours and (is_leading or is_trailing))
         )
-        is_range = is_marked and _is_range(text, start, end)
+        is_adjacent = start.is_explicit and end.is_explicit and not text[start.end_index : end.start_index].strip()
         time_range = TimeRange(*resolve_times([start, end]))
-        if (is_range or is_adjacent) and time_range.is_plausible:
+        if is_clock and (is_adjacent or _is_range(text, start, end)) and time_range.is_plausible:
             return time_range, f"{before.rstrip('( ')}\n{after.lstrip(') ')}"
     return None, text
 
@@ -133,6 +130,8 @@ def format_time(minutes: int) -> str:
 
 
 def _scan_times(text: str) -> list[WrittenTime]:
+    if not re.search(r"\d", text):
+        return []
     # Both substitutions keep the length of `text`, so the indexes stay valid.
     text = DATE_PATTERN.sub(lambda match: match[0] if _has_clock_shape(match) else "#" * len(match[0]), text)
     text = _MISREAD_DIGIT_PATTERN.sub(lambda match: match[0].translate(str.maketrans("OoIl", "0011")), text)

@@ -1,6 +1,7 @@
 """Weekday names, abbreviations and day codes. Monday is 1."""
 
 import re
+from functools import lru_cache
 
 from rapidfuzz.distance import Levenshtein
 
@@ -23,6 +24,7 @@ _DAY_WORD = (
 _DAY_CODE_PATTERN = re.compile(rf"(?<![A-Za-z\d])(?:(?:{_DAY_WORD})(?:[ ,./&-]|and)*)+(?![A-Za-z])(?!\d{{3}})")
 
 
+@lru_cache(maxsize=4096)
 def parse_weekday_label(text: str) -> int | None:
     """Return the weekday of a heading such as "MON", "Tues." or "Wed 12 Mar", allowing for one misread letter."""
     if _CLOCK_PATTERN.search(text):

@@ -1,6 +1,7 @@
 """Tells subject names, people's names, abbreviations and breaks apart by their words."""
 
 import re
+from functools import lru_cache
 
 from rapidfuzz import fuzz
 
@@ -35,11 +36,13 @@ _NON_CLASS_PATTERN = re.compile(
 _CONFUSABLE_CHARACTERS = str.maketrans("oil|sbz", "0111582")
 
 
+@lru_cache(maxsize=4096)
 def normalize_key(text: str) -> str:
     """Return `text` without case, spacing or punctuation."""
     return re.sub(r"[^\w+#]|_", "", text.casefold())
 
 
+@lru_cache(maxsize=4096)
 def normalize_shape(text: str) -> str:
     """Return the key of `text`, with the characters that OCR confuses made equal."""
     return normalize_key(text).translate(_CONFUSABLE_CHARACTERS)
@@ -80,6 +83,8 @@ def is_non_class(text: str) -> bool:
 
 def is_acronym(abbreviation: str, name: str) -> bool:
     """Return whether `abbreviation` is the initials of `name`, with or without those of its connectors."""
+    if abbreviation[:1].lower() != name[:1].lower():
+        return False
     words = re.findall(r"[a-z]+|\d+", name.lower())
     parts = [word if word in ROMAN_NUMERALS else word[0] for word in words]
     pattern = "".join(f"{part}?" if word in CONNECTORS else part for word, part in zip(words, parts, strict=True))
@@ -91,7 +96,9 @@ def is_loose_acronym(abbreviation: str, name: str) -> bool:
     words = [word for word in re.findall(r"[a-z]+", name.lower()) if word not in CONNECTORS]
     pattern = "".join(f"{word[0]}[{word[1:] or word}]?" for word in words)
     key = normalize_key(abbreviation)
-    return len(words) >= 2 and len(key) <= len(words) + 1 and bool(re.fullmatch(pattern, key))
+    return (
+        len(words) >= 2 and len(key) <= len(words) + 1 and key[:1] == words[0][0] and bool(re.fullmatch(pattern, key))
+    )
 
 
 def is_abbreviation(abbreviation: str, name: str) -> bool:

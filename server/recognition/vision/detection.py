@@ -17,6 +17,7 @@ MIN_SCALE_GAIN = 1.2
 # Ink heights in detector pixels: below the minimum, the detector joins neighbouring lines and misses short ones.
 MIN_INK_HEIGHT = 6.5
 TARGET_INK_HEIGHT = 10
+INK_SAMPLE_COUNT = 60
 ORIENTATION_SAMPLE_COUNT = 4
 UPRIGHT_CONFIDENCE = 0.97
 
@@ -63,7 +64,9 @@ def detect_text_again(image: UprightImage, scale: float, engine: OcrEngine) -> U
 def _measure_ink_height(pixels: Pixels, quads: Quads) -> float | None:
     """Return the height of the smaller print. The regions overstate it, most of all when it is too small to detect."""
     gray_pixels = cv2.cvtColor(pixels, cv2.COLOR_BGR2GRAY)
-    rows_by_quad = [find_ink_rows(_crop_quad(gray_pixels, quad)) for quad in quads]
+    rows_by_quad = [
+        find_ink_rows(_crop_quad(gray_pixels, quad)) for quad in quads[:: len(quads) // INK_SAMPLE_COUNT + 1]
+    ]
     heights = [max(row.length for row in rows) for rows in rows_by_quad if rows]
     return float(np.percentile(heights, 35)) if heights else None
 

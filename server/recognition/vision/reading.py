@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from itertools import pairwise
+from itertools import accumulate, pairwise
 
 import cv2
 
@@ -19,6 +19,7 @@ MIN_MISSED_TEXT_CONFIDENCE = 0.8
 # In a doubtful reading, an accent is a speck or the tail of the line above.
 MIN_ACCENT_CONFIDENCE = 0.97
 MAX_MISSED_BOX_COUNT = 60
+MAX_TOTAL_LENGTH_TEXT_HEIGHTS = 2500
 _DASH_PATTERN = re.compile("[\u2010-\u2015\u2212\u4e00~]")
 # The model also knows Chinese and pictographs, which it returns for icons, arrows and stamps.
 _NON_LATIN_PATTERN = re.compile("[^ -\u024f\u2190\u2192]")
@@ -36,10 +37,18 @@ def recognize_text(image: DeskewedImage, rules: Rules, engine: OcrEngine) -> Pag
     ]
     missed_boxes = find_missed_text(gray_pixels, image.text_boxes, rules, image.text_height)[:MAX_MISSED_BOX_COUNT]
     lines = [
-        *_read_boxes(image, detected_boxes, rules, engine, MIN_CONFIDENCE),
+        *_read_boxes(image, _limit_total_length(detected_boxes), rules, engine, MIN_CONFIDENCE),
         *_read_boxes(image, missed_boxes, rules, engine, MIN_MISSED_TEXT_CONFIDENCE),
     ]
     return Page(tuple(lines), rules, image.text_height, image.pixels)
+
+
+def _limit_total_length(boxes: list[Box]) -> list[Box]:
+    """Bound the reading time by leaving out the longest lines, which are running text and not cells."""
+    lengths = {box: box.x.length / max(box.y.length, 1) for box in boxes}
+    boxes_by_length = sorted(lengths, key=lambda box: lengths[box])
+    totals = dict(zip(boxes_by_length, accumulate(lengths[box] for box in boxes_by_length), strict=True))
+    return [box for box in boxes if totals[box] <= MAX_TOTAL_LENGTH_TEXT_HEIGHTS]
 
 
 def _read_boxes(

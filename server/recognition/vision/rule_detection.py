@@ -76,7 +76,9 @@ def _erase_highlights(
     vertical_mask: Pixels, horizontal_mask: Pixels, text_boxes: Sequence[Box], text_height: float
 ) -> None:
     """Erase highlights, badges and underlines: shapes up to one text line high that touch no other rule."""
-    contours, _ = cv2.findContours(cv2.bitwise_or(vertical_mask, horizontal_mask), cv2.RETR_CCOMP, cv2.CHAIN_APPROX_SIMPLE)
+    contours, _ = cv2.findContours(
+        cv2.bitwise_or(vertical_mask, horizontal_mask), cv2.RETR_CCOMP, cv2.CHAIN_APPROX_SIMPLE
+    )
     for contour in contours:
         left, top, width, height = cv2.boundingRect(contour)
         is_hole = cv2.contourArea(contour, oriented=True) > 0

@@ -24,7 +24,9 @@ class Rules:
 
     @staticmethod
     def from_masks(vertical_mask: Pixels, horizontal_mask: Pixels) -> "Rules":
-        return Rules(cv2.bitwise_or(vertical_mask, horizontal_mask), cv2.integral(vertical_mask), cv2.integral(horizontal_mask).T)
+        return Rules(
+            cv2.bitwise_or(vertical_mask, horizontal_mask), cv2.integral(vertical_mask), cv2.integral(horizontal_mask).T
+        )
 
     def measure_coverage(self, axis: Axis, perpendicular_span: Span) -> FloatArray:
         """For each position on `axis`, return the fraction of `perpendicular_span` that a rule covers there."""

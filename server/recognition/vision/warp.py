@@ -67,7 +67,7 @@ def _is_axis_aligned(segments: FloatArray) -> bool:
 def _calculate_terms(points: FloatArray) -> FloatArray:
     clipped_points = np.clip(points, -_MAX_EXTRAPOLATION, _MAX_EXTRAPOLATION)
     powers = np.cumprod(np.stack([np.ones_like(points), *[clipped_points] * _EXPONENTS.max()], axis=-1), axis=-1)
-    return powers[..., 0, _EXPONENTS[:, 0]] * powers[..., 1, _EXPONENTS[:, 1]]
+    return np.asarray(powers[..., 0, _EXPONENTS[:, 0]] * powers[..., 1, _EXPONENTS[:, 1]])
 
 
 def _fit_horizontal_segments(segments: FloatArray) -> FloatArray:
