@@ -95,6 +95,21 @@ test('a wrong password is explained', async () => {
   expect(screen.getByText(/That email and password don't match/)).toBeOnTheScreen()
 })
 
+test("the keyboard's key sends no second password while the first is pending", async () => {
+  const requests = mockApi({ 'POST /auth/password': () => new Promise(() => {}) })
+  await renderApp()
+  await typeText('Email', EMAIL)
+  await pressByRole('button', 'Use password instead')
+  await typeText('Password', 'correct horse')
+  await pressByRole('button', 'Sign in')
+  await advanceTime(1)
+
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing')
+  await advanceTime(1)
+
+  expect(requests).toHaveLength(1)
+})
+
 test('the introduction makes room for the keyboard', async () => {
   const addListener = jest.spyOn(Keyboard, 'addListener')
   await renderApp()

@@ -16,7 +16,6 @@ import { ChangeNotice } from '../timetable/ChangeNotice'
 import { getDaySchedule } from '../timetable/occurrences'
 import { selectCanEditTimetable, selectEnrollment, selectSchedule } from '../timetable/schedule'
 import { ScheduleDateStrip } from '../timetable/ScheduleDateStrip'
-import { findOngoing } from '../today/currentClasses'
 import { selectDayClasses } from '../today/dayClasses'
 import { DayHighlights } from '../today/DayHighlights'
 import { type TodayScreenProps, useSelectedDate } from '../today/useSelectedDate'
@@ -36,7 +35,7 @@ export function TodayScreen(props: TodayScreenProps) {
 
   const isToday = date === now.date
   const day = getDaySchedule(schedule, date)
-  const ongoing = isToday ? findOngoing(schedule, now) : undefined
+  const { ongoing } = classes
   const canEditDay = canEdit && !day.holiday && !day.isOutsideTerm && schedule.timetable.slots.length > 0
   const classSection = {
     key: date,

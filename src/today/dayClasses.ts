@@ -11,10 +11,12 @@ import type { LocalDate, LocalDateTime } from '../time/calendar'
 import { getDaySchedule, hasStarted, type Occurrence } from '../timetable/occurrences'
 import { selectSchedule } from '../timetable/schedule'
 import { compareByTime } from '../timetable/slots'
+import { findOngoing } from './currentClasses'
 
 export type DayClasses = {
   /** In order of time, cancelled classes included. */
   occurrences: Occurrence[]
+  ongoing: Occurrence | undefined
   startedCount: number
   /** The classes that have started and have no record. */
   unmarkedOccurrences: Occurrence[]
@@ -48,8 +50,10 @@ export const selectDayClasses = createSelector(
 
     const { occurrences, cancelledOccurrences } = getDaySchedule(schedule, date)
     const startedOccurrences = occurrences.filter((occurrence) => hasStarted(occurrence, now))
+    const ongoing = date === now.date ? findOngoing(schedule, now) : undefined
     return {
       occurrences: [...occurrences, ...cancelledOccurrences].map(applyRecord).sort(compareByTime),
+      ongoing: ongoing && { ...ongoing, subject: applyRecord(ongoing).subject },
       startedCount: startedOccurrences.length,
       unmarkedOccurrences: startedOccurrences.filter((occurrence) => !findRecord(occurrence)),
     }
