@@ -54,3 +54,9 @@ test('without a term end a member is told whom to ask', async () => {
 
   expect(screen.getByText(/Ask a maintainer to set the last day of term/)).toBeOnTheScreen()
 })
+
+test('a student with no group is asked to choose one, since the figures would count every parallel lab', async () => {
+  await openPlanner({ slots: [buildSlot({ group: 'B1' }), buildSlot({ group: 'B2' })] })
+
+  expect(screen.getByText('Which group are you in?')).toBeOnTheScreen()
+})

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 
+import { GroupPrompt } from '../campus/GroupPrompt'
 import type { StackScreenProps } from '../navigation/routeParams'
 import { forecastAttendance } from '../planner/forecast'
 import { MissedClassPicker } from '../planner/MissedClassPicker'
@@ -36,6 +37,7 @@ export function PlanAheadScreen({ navigation, route }: StackScreenProps<'PlanAhe
       footer={footer}
     >
       <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      <GroupPrompt />
       {view === 'term' ? (
         <TermOutlookList />
       ) : (
