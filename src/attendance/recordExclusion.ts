@@ -5,6 +5,7 @@ import { indexHolidaysByDate } from '../holidays/holidayDates'
 import { getRecordKey } from '../sync/recordIndex'
 import type { StudentData } from '../sync/snapshot'
 import { indexSlotOverrides } from '../timetable/occurrences'
+import { indexSubjects } from '../timetable/subjects'
 
 /** Why a record is kept and not counted. */
 export type RecordExclusion =
@@ -21,10 +22,11 @@ export const selectFindRecordExclusion = createSelector(
     const baselineBySubjectId = new Map(preferences.map(({ subjectId, baseline }) => [subjectId, baseline]))
     const rulesBySubjectId = new Map(
       timetables.flatMap((timetable) =>
-        timetable.subjects.map(({ id }) => {
+        [...indexSubjects(timetable)].map(([id, mergeTarget]) => {
           const holidayByDate = indexHolidaysByDate(timetable.holidays)
           const overrideByKey = indexSlotOverrides(timetable.slotOverrides)
-          return [id, { holidayByDate, overrideByKey, baseline: baselineBySubjectId.get(id) }] as const
+          const baseline = baselineBySubjectId.get(id) ?? baselineBySubjectId.get(mergeTarget.id)
+          return [id, { holidayByDate, overrideByKey, baseline }] as const
         }),
       ),
     )

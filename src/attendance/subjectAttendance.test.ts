@@ -85,6 +85,12 @@ describe('after a merge', () => {
     expect(readFraction(data)).toBe('2/3')
   })
 
+  test('a baseline from before the merge covers the earlier records of both subjects', () => {
+    const account = { ...data.account, subjectPreferences: [buildSubjectPreference({ baseline })] }
+
+    expect(readFraction({ ...data, account })).toBe('8/12')
+  })
+
   test('a new baseline replaces the earlier records of both subjects', () => {
     const writes = createBaselineWrites(data, DEFAULT_SUBJECT.id, baseline, 0)
 

@@ -31,7 +31,6 @@ export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreen
 
 declare global {
   // React Navigation types `useNavigation` through this global interface.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackParams {}
