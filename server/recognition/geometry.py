@@ -63,6 +63,9 @@ class Box:
     def get_span(self, axis: Axis) -> Span:
         return self.x if axis is Axis.X else self.y
 
+    def overlaps(self, other: "Box") -> bool:
+        return self.x.measure_overlap(other.x) > 0 and self.y.measure_overlap(other.y) > 0
+
     def contains_center(self, other: "Box") -> bool:
         return self.x.contains(other.x.center) and self.y.contains(other.y.center)
 

@@ -6,6 +6,7 @@ from collections.abc import Sequence
 
 from recognition.content.entries import Entry
 from recognition.page import Page
+from recognition.syntax.times import extract_start_time
 from recognition.syntax.weekdays import DATE_PATTERN
 
 MIN_SUBJECT_COUNT = 2
@@ -47,7 +48,13 @@ def flag_low_confidence(entries: Sequence[Entry]) -> list[bool]:
 
     def is_doubtful_subject(entry: Entry) -> bool:
         is_unusual = is_repetitive and label_counts[entry.label] == 1
-        return entry.is_respelled or (not entry.is_in_legend and (is_unusual or entry.label not in clear_labels))
+        # A time that the layout left in the text belongs to another class or was misread.
+        has_leftover_time = extract_start_time(entry.cell.text)[0] is not None
+        return (
+            entry.is_respelled
+            or has_leftover_time
+            or (not entry.is_in_legend and (is_unusual or entry.label not in clear_labels))
+        )
 
     return [
         entry.cell.is_placement_uncertain or is_doubtful_subject(entry) or _has_conflict(entry, entries)

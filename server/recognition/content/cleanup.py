@@ -9,7 +9,7 @@ from statistics import mode
 from rapidfuzz import fuzz
 
 from recognition.content.breaks import drop_breaks
-from recognition.layout.cells import Cell
+from recognition.layout.cells import PARAGRAPH_BREAK, Cell
 from recognition.syntax.patterns import CODE
 from recognition.syntax.words import has_academic_word, is_person_name
 
@@ -22,6 +22,7 @@ _SLOT_NOTATION_PATTERN = re.compile(
 _LEADING_NUMBER_PATTERN = re.compile(r"^\d{1,2}[.)]?\s*(?=[A-Za-z&]{3}[^\d]*$)")
 _LINE_LABEL_PATTERN = re.compile(r"^([A-F]|[A-Z][1-9]) ?[:-] ?(?=[A-Za-z]{2})", re.MULTILINE)
 _WRAPPED_NUMBER_PATTERN = re.compile(r"^([A-Z]{2,5})\s(\d{3,4}[A-Z]?)(?=[\s-]+(?:\d|\w{5}|L[Ee][Cc]))")
+_FIELD_SEPARATOR_PATTERNS = (re.compile(r"(?<=[A-Za-z.]) - ?(?![IV]+\b)"), re.compile(r", ?(?![^()]*\))"))
 MIN_BOILERPLATE_SIMILARITY = 80
 _LAB_SLOT_TYPES = ("LO", "ELA")
 _MIN_CODE_COUNT = 2
@@ -30,7 +31,7 @@ _MIN_CODE_COUNT = 2
 def clean_cells(cells: Sequence[Cell]) -> list[Cell]:
     cells = drop_breaks(_rewrite_slot_notation(cells))
     texts = _remove_leading_numbers(_remove_class_name(_remove_common_first_line([cell.text for cell in cells])))
-    texts = _join_wrapped_course_numbers(_move_leading_teachers(texts))
+    texts = _join_wrapped_course_numbers(_move_leading_teachers(_split_running_text(texts)))
     codes = {code for text in texts for code in re.findall(CODE, text)}
     return [
         replace(cell, text=_mark_groups(_correct_group_digits(_join_wrapped_codes(text, codes))))
@@ -48,6 +49,15 @@ def _rewrite_slot_notation(cells: Sequence[Cell]) -> Sequence[Cell]:
         replace(cell, text=f"{match['code']}{' Lab' * (match['type'] in _LAB_SLOT_TYPES)}\nRoom: {match['room']}")
         for cell, match in matches
     ]
+
+
+def _split_running_text(texts: list[str]) -> list[str]:
+    """Where most cells read "subject - teacher - room", punctuation separates the fields and line breaks do not."""
+    for pattern in _FIELD_SEPARATOR_PATTERNS:
+        fields_by_text = [pattern.split(text.replace("\n", " ")) for text in texts]
+        if sum(len(fields) >= 3 for fields in fields_by_text) > 0.6 * len(texts):
+            return [PARAGRAPH_BREAK.join(fields) for fields in fields_by_text]
+    return texts
 
 
 def _move_leading_teachers(texts: list[str]) -> list[str]:

@@ -98,7 +98,7 @@ def _assign_field(item: Field, fields: ClassFields, conventions: Conventions) ->
         case Kind.CODE:
             _assign_code(item.text, fields, conventions)
         case Kind.TEXT if item.is_bracketed and fields.has_subject:
-            _assign_bracketed_text(item.text, fields)
+            _assign_bracketed_text(item.text, fields, conventions)
         case Kind.TEXT:
             _assign_text(item.text, fields, conventions)
     fields.is_name_open = fields.name != previous_name or (
@@ -116,12 +116,12 @@ def _assign_code(text: str, fields: ClassFields, conventions: Conventions) -> No
         fields.rooms.append(text)
 
 
-def _assign_bracketed_text(text: str, fields: ClassFields) -> None:
+def _assign_bracketed_text(text: str, fields: ClassFields, conventions: Conventions) -> None:
     if re.fullmatch(r"[A-H]", text):
         fields.groups.append(text)
     elif has_building_word(text):
         fields.rooms.append(text)
-    elif not fields.name and has_academic_word(text):
+    elif not fields.name and (has_academic_word(text) or conventions.legend.find_listed_course(text)):
         fields.name = text
     elif not fields.code and is_acronym(text, fields.name):
         fields.code = text

@@ -1,17 +1,15 @@
 """Groups the text inside a grid into blocks: the lines of one cell, with the area that the cell covers."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from itertools import pairwise
 
 from recognition.geometry import Axis, Box, Span, group_aligned
 from recognition.layout.day_axis import DayAxis, DayBand
-from recognition.layout.fills import find_fill_span, measure_background
 from recognition.layout.time_axis import TimeAxis
 from recognition.page import Page, TextLine, enclose_lines, group_by_cell, join_text
 from recognition.syntax.times import extract_time_range
 from recognition.syntax.words import has_academic_word
-from recognition.vision.arrays import FloatArray
 
 MIN_RULED_BOUNDARY_RATIO = 0.5
 
@@ -43,26 +41,11 @@ def find_blocks(page: Page, lines: Sequence[TextLine], days: DayAxis, times: Tim
                 Block(tuple(cluster), band.weekday, day_span, enclose_lines(cluster).get_span(axis), is_bounded=False)
                 for cluster in clusters
             ]
-    if times and times.is_continuous:
-        background = measure_background(page, axis, times.span, days.span)
-        return [_fit_to_fill(page, block, axis, background) for block in blocks]
     return blocks
 
 
 def _get_smallest_cell(lines: Sequence[TextLine]) -> Box:
     return min((line.cell for line in lines), key=lambda cell: cell.x.length * cell.y.length)
-
-
-def _fit_to_fill(page: Page, block: Block, axis: Axis, background: FloatArray) -> Block:
-    fill_span = find_fill_span(page, block.lines, axis, block.day_span, background)
-    if fill_span is None:
-        return block
-    # Neighbouring blocks of one colour may have only a faint border between them.
-    has_other_text = any(
-        line not in block.lines and Box.from_spans(axis, fill_span, block.day_span).contains_center(line.box)
-        for line in page.lines
-    )
-    return block if has_other_text else replace(block, time_span=fill_span, is_bounded=True)
 
 
 def _is_ruled(page: Page, axis: Axis, times: TimeAxis, perpendicular_span: Span) -> bool:

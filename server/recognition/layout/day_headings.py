@@ -84,14 +84,15 @@ def _split_runs(headings: Sequence[DayHeading], axis: Axis) -> list[list[DayHead
 
 
 def _drop_distant_ends(run: list[DayHeading], axis: Axis) -> list[DayHeading]:
-    """Drop a weekday in a title or a note that happens to line up with the headings, but is out of sequence."""
+    """Drop a weekday in a title or a note that happens to line up with the headings."""
     if len(run) < 4:
         return run
     pitch = _measure_pitch(run, axis)
 
     def is_distant(earlier: DayHeading, later: DayHeading) -> bool:
         distance = _get_center(later, axis) - _get_center(earlier, axis)
-        return distance > (4 if (later.weekday - earlier.weekday) % 7 == 1 else 2.6) * pitch
+        is_in_sequence = 1 <= (later.weekday - earlier.weekday) % 7 <= 3
+        return distance > (4 if is_in_sequence else 2.5) * pitch
 
     return run[is_distant(*run[:2]) : len(run) - is_distant(*run[-2:])]
 
@@ -108,23 +109,38 @@ def _measure_pitch(run: Sequence[DayHeading], axis: Axis) -> float:
 
 
 def _add_misread_ends(page: Page, run: list[DayHeading], axis: Axis) -> list[DayHeading]:
-    """Add a first or last heading whose text only resembles the weekday that belongs there."""
-    pitch = _measure_pitch(run, axis)
+    """Add a first or last day whose heading was not read as a weekday."""
+    before, after = _find_outer_heading(page, run, axis, -1), _find_outer_heading(page, run, axis, 1)
+    return [heading for heading in (before, *run, after) if heading]
 
-    def find_neighbour(heading: DayHeading, direction: int) -> list[DayHeading]:
-        weekday = (heading.weekday + direction - 1) % 7 + 1
-        return [
-            DayHeading(weekday, line)
-            for line in page.lines
-            if line.box.get_span(axis.perpendicular).is_aligned_with(heading.line.box.get_span(axis.perpendicular))
-            and 0.5 < direction * (line.box.get_span(axis).center - _get_center(heading, axis)) / pitch < 1.6
-            and len(line.text) >= 3
-            and weekday not in {other.weekday for other in run}
-            and "day" not in line.text.lower()[:4]
-            and fuzz.ratio(line.text.lower(), WEEKDAY_NAMES[weekday - 1][: len(line.text)]) >= MIN_MISREAD_SIMILARITY
-        ][:1]
 
-    return [*find_neighbour(run[0], -1), *run, *find_neighbour(run[-1], 1)]
+def _find_outer_heading(page: Page, run: list[DayHeading], axis: Axis, direction: int) -> DayHeading | None:
+    """Return the day one step beyond `run`, if its label resembles that weekday or its cells repeat the others'."""
+    end = run[-1] if direction > 0 else run[0]
+    weekday, pitch = (end.weekday + direction - 1) % 7 + 1, _measure_pitch(run, axis)
+    if weekday in {heading.weekday for heading in run}:
+        return None
+    center = _get_center(end, axis) + direction * pitch
+    heading_span = end.line.box.get_span(axis.perpendicular)
+    band_lines = [line for line in page.lines if abs(line.box.get_span(axis).center - center) < pitch / 2]
+    labels = [line for line in band_lines if line.box.get_span(axis.perpendicular).is_aligned_with(heading_span)]
+    for label in labels:
+        similarity = fuzz.ratio(label.text.lower(), WEEKDAY_NAMES[weekday - 1][: len(label.text)])
+        if len(label.text) >= 3 and not label.text.lower().startswith("day") and similarity >= MIN_MISREAD_SIMILARITY:
+            return replace(end, weekday=weekday, line=label)
+    run_span = Span(_get_center(run[0], axis), _get_center(run[-1], axis)).expand(pitch / 2)
+    body_texts = {line.text for line in page.lines if run_span.contains(line.box.get_span(axis).center)}
+    repeated_texts = [
+        line.text for line in band_lines if line.text in body_texts and re.search(r"[A-Za-z]{2}", line.text)
+    ]
+    is_day = len(set(repeated_texts)) >= 2 and len(repeated_texts) >= 0.7 * len(band_lines)
+    return _create_unread_heading(page, end, weekday, axis, center) if is_day else None
+
+
+def _create_unread_heading(page: Page, neighbour: DayHeading, weekday: int, axis: Axis, center: float) -> DayHeading:
+    span = Span(center, center).expand(page.text_height / 2)
+    box = Box.from_spans(axis, span, neighbour.line.box.get_span(axis.perpendicular))
+    return replace(neighbour, weekday=weekday, line=TextLine("", box, page.rules.find_cell(box)))
 
 
 def _restore_skipped_days(page: Page, run: list[DayHeading], axis: Axis) -> list[DayHeading]:
@@ -139,9 +155,7 @@ def _restore_skipped_days(page: Page, run: list[DayHeading], axis: Axis) -> list
         has_room = len(run) > 2 and distance > (step - 0.4) * pitch if is_unruled else ruled_gap > page.text_height / 2
         for offset in range(1, step if has_room and step <= 3 else 0):
             center = _get_center(earlier, axis) + distance * offset / step
-            span = Span(center, center).expand(page.text_height / 2)
-            box = Box.from_spans(axis, span, earlier.line.box.get_span(axis.perpendicular))
-            line = TextLine("", box, page.rules.find_cell(box))
-            headings.append(replace(earlier, weekday=(earlier.weekday + offset - 1) % 7 + 1, line=line))
+            weekday = (earlier.weekday + offset - 1) % 7 + 1
+            headings.append(_create_unread_heading(page, earlier, weekday, axis, center))
         headings.append(later)
     return headings

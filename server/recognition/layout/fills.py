@@ -1,11 +1,10 @@
 """Measures a calendar's block by its fill colour, which grid lines and rounded corners do not disturb."""
 
-from collections.abc import Sequence
-
 import numpy as np
 
 from recognition.geometry import Axis, Span
-from recognition.page import Page, TextLine, enclose_lines
+from recognition.layout.blocks import Block
+from recognition.page import Page, enclose_lines
 from recognition.vision.arrays import FloatArray, find_runs
 
 MIN_FILL_CONTRAST = 18
@@ -19,13 +18,11 @@ def measure_background(page: Page, axis: Axis, span: Span, perpendicular_span: S
     return np.median(sample, axis=0) if sample.size else np.zeros(3)
 
 
-def find_fill_span(
-    page: Page, lines: Sequence[TextLine], axis: Axis, day_span: Span, background: FloatArray
-) -> Span | None:
-    """Return the extent on `axis` of the colour behind `lines`, or None if that is the `background`."""
+def find_fill_span(page: Page, block: Block, axis: Axis, background: FloatArray) -> Span | None:
+    """Return the extent on `axis` of the colour behind the text of `block`, or None if that is the `background`."""
     pixels = page.pixels if axis is Axis.Y else page.pixels.swapaxes(0, 1)
-    strip = pixels[:, day_span.expand(-0.1 * day_span.length).to_slice()][:, ::3]
-    text_span = enclose_lines(lines).get_span(axis)
+    strip = pixels[:, block.day_span.expand(-0.1 * block.day_span.length).to_slice()][:, ::3]
+    text_span = enclose_lines(block.lines).get_span(axis)
     if strip[text_span.to_slice()].size == 0:
         return None
     fill = np.median(strip[text_span.to_slice()].reshape(-1, 3), axis=0)
@@ -34,22 +31,29 @@ def find_fill_span(
         return None
     is_fill = (np.abs(strip - fill).max(axis=2) < min(contrast / 2, 30)).mean(axis=1) > 0.3
     is_fill[text_span.expand(-0.3 * page.text_height).to_slice()] = True
+    if block.is_bounded:
+        # A gradient changes colour within the block's outline, but never to the background.
+        inner_slice = block.time_span.expand(-MAX_GRID_LINE_THICKNESS).to_slice()
+        is_fill[inner_slice] |= (np.abs(strip[inner_slice] - background).max(axis=2) >= MIN_FILL_CONTRAST).mean(
+            axis=1
+        ) > 0.7
     runs = find_runs(is_fill)
     index = next((index for index, run in enumerate(runs) if run.contains(text_span.center)), None)
     if index is None:
         return None
     span = runs[index]
     # A grid line may show through the block, and the piece beyond it then holds no text.
-    for run in [*runs[index + 1 :], *reversed(runs[:index])]:
+    for run in runs[index + 1 :]:
         is_adjacent = run.measure_overlap(span) >= -MAX_GRID_LINE_THICKNESS
-        if is_adjacent and run.length > MAX_GRID_LINE_THICKNESS and not _holds_text(page, axis, run, day_span):
-            span = Span(min(span.start, run.start), max(span.end, run.end))
+        if is_adjacent and run.length > MAX_GRID_LINE_THICKNESS and not _holds_other_text(page, block, axis, run):
+            span = Span(span.start, run.end)
     return span
 
 
-def _holds_text(page: Page, axis: Axis, span: Span, day_span: Span) -> bool:
+def _holds_other_text(page: Page, block: Block, axis: Axis, span: Span) -> bool:
     return any(
-        span.contains(line.box.get_span(axis).center)
-        and day_span.contains(line.box.get_span(axis.perpendicular).center)
+        span.measure_overlap(line.box.get_span(axis)) > MAX_GRID_LINE_THICKNESS
+        and block.day_span.contains(line.box.get_span(axis.perpendicular).center)
         for line in page.lines
+        if line not in block.lines
     )

@@ -11,6 +11,7 @@ from recognition.layout.blocks import Block, find_blocks
 from recognition.layout.cell_text import format_cell_text
 from recognition.layout.cells import PARAGRAPH_BREAK, Cell, Layout
 from recognition.layout.day_axis import DayAxis
+from recognition.layout.extents import correct_extents
 from recognition.layout.placement import place_block
 from recognition.layout.sections import split_sections
 from recognition.layout.time_axis import TimeAxis, parse_time_axis
@@ -39,7 +40,9 @@ def _read_section(page: Page, days: DayAxis) -> list[Cell]:
     day_lines = [line for line in page.lines if days.span.contains(line.box.get_span(days.axis).center)]
     body_lines = [line for line in day_lines if time_span.contains(line.box.get_span(time_axis).center)]
     stub_lines = [line for line in day_lines if heading_end < line.box.get_span(time_axis).center < time_span.start]
-    blocks = find_blocks(page, [line for line in body_lines if not _is_stray_mark(line)], days, times)
+    blocks = find_blocks(page, [line for line in body_lines if not _is_stray_mark(line, body_lines)], days, times)
+    if times:
+        blocks = correct_extents(page, blocks, days, times)
     cells = _merge_subcells(
         [cell for block in blocks if (cell := _create_cell(block, days, times, stub_lines, page.text_height))]
     )
@@ -60,10 +63,20 @@ def _add_row_course(page: Page, cell: Cell, days: DayAxis) -> Cell:
     return replace(cell, text=text + PARAGRAPH_BREAK + cell.text, is_single_class=True) if is_course else cell
 
 
-def _is_stray_mark(line: TextLine) -> bool:
+def _is_stray_mark(line: TextLine, body_lines: Sequence[TextLine]) -> bool:
     """Return whether `line` is a break's vertical label, or an arrowhead or speck read as one character."""
-    is_speck = len(line.text) == 1 and (line.confidence < MIN_CHARACTER_CONFIDENCE or line.text in ".-:*<>")
-    return line.is_vertical or is_speck
+    if line.is_vertical or len(line.text) > 1:
+        return line.is_vertical
+    # A digit ends a name such as "Maths 2", and means nothing on its own.
+    surroundings = Box(line.box.x.expand(line.box.y.length / 2), line.box.y.expand(line.box.y.length / 2))
+    follows_text = any(
+        other.box.x.start < line.box.x.start and surroundings.overlaps(other.box) for other in body_lines
+    )
+    return (
+        line.confidence < MIN_CHARACTER_CONFIDENCE
+        or line.text in ".-:*<>"
+        or (line.text.isdigit() and not follows_text)
+    )
 
 
 def _create_cell(

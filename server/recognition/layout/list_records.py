@@ -6,6 +6,7 @@ from itertools import pairwise
 
 from recognition.geometry import Span, group_aligned
 from recognition.page import Page, TextLine, enclose_lines
+from recognition.syntax.patterns import COURSE_TITLE_PATTERN
 from recognition.syntax.times import TimeRange, extract_time_range, find_times
 
 
@@ -48,7 +49,7 @@ def _can_continue(line: TextLine, other: TextLine, text_height: float) -> bool:
 def find_record_spans(page: Page, anchors: Sequence[Anchor]) -> list[Span]:
     """Return the vertical extent of each anchor's record: between rules, or else between the widest gaps."""
     spans = [anchor.line.box.y for anchor in anchors]
-    boundaries = [_find_widest_gap(page, Span(earlier.center, later.center)) for earlier, later in pairwise(spans)]
+    boundaries = [_find_boundary(page, Span(earlier.center, later.center)) for earlier, later in pairwise(spans)]
     reach_above = min(span.start - boundary for span, boundary in zip(spans[1:], boundaries, strict=True))
     reach_below = max(boundary - span.end for span, boundary in zip(spans, boundaries, strict=False))
     edges = [spans[0].start - reach_above, *boundaries, spans[-1].end + reach_below]
@@ -60,10 +61,13 @@ def find_record_spans(page: Page, anchors: Sequence[Anchor]) -> list[Span]:
     return records
 
 
-def _find_widest_gap(page: Page, span: Span) -> float:
-    rows = group_aligned(
-        (line for line in page.lines if span.expand(page.text_height).contains(line.box.y.center)),
-        lambda line: line.box.y,
-    )
-    gaps = [Span(enclose_lines(upper).y.end, enclose_lines(lower).y.start) for upper, lower in pairwise(rows)]
-    return max((gap for gap in gaps if span.contains(gap.center)), key=lambda gap: gap.length, default=span).center
+def _find_boundary(page: Page, span: Span) -> float:
+    """Return the widest gap in `span`. Among evenly spaced rows, a gap above a course title wins."""
+    lines = [line for line in page.lines if span.expand(page.text_height).contains(line.box.y.center)]
+    widths_by_position = {}
+    for upper, lower in pairwise(group_aligned(lines, lambda line: line.box.y)):
+        gap = Span(enclose_lines(upper).y.end, enclose_lines(lower).y.start)
+        is_above_title = any(COURSE_TITLE_PATTERN.match(line.text) for line in lower)
+        if span.contains(gap.center):
+            widths_by_position[gap.center] = gap.length + is_above_title * page.text_height / 4
+    return max(widths_by_position, key=lambda position: widths_by_position[position], default=span.center)

@@ -1,6 +1,5 @@
 """Interprets a page as a list in which every class states its own time range."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import replace
 
@@ -9,11 +8,11 @@ from recognition.layout.cells import PARAGRAPH_BREAK, Cell, Layout
 from recognition.layout.list_columns import find_list_columns
 from recognition.layout.list_records import Anchor, find_anchors, find_record_spans
 from recognition.page import Page, TextLine, enclose_lines
+from recognition.syntax.patterns import COURSE_TITLE_PATTERN
 from recognition.syntax.weekdays import DATE_PATTERN, extract_day_code, parse_weekday_label
 
 MIN_RECORD_COUNT = 2
 MAX_COURSE_ROW_TEXT_HEIGHTS = 6
-_COURSE_TITLE_PATTERN = re.compile(r"[A-Z]{2,9} ?-?\d{2,5}[A-Z]{0,2}(?:$| ?[-:] ?[A-Z]| [A-Z][a-z])")
 
 
 def detect_list_layout(page: Page) -> Layout:
@@ -75,7 +74,7 @@ def _inherit_course(cell: Cell, page: Page) -> Cell:
     if not cell.text.startswith(PARAGRAPH_BREAK):
         return cell
     titles = [
-        line for line in page.lines if _COURSE_TITLE_PATTERN.match(line.text) and line.box.y.center < cell.box.y.start
+        line for line in page.lines if COURSE_TITLE_PATTERN.match(line.text) and line.box.y.center < cell.box.y.start
     ]
     return replace(cell, text=max(titles, key=lambda title: title.box.y.center).text + cell.text) if titles else cell
 

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from statistics import median
 
 import numpy as np
 
@@ -16,6 +17,7 @@ from recognition.page import Page, TextLine, merge_rows
 from recognition.syntax.times import TimeRange, find_times, parse_period_number, resolve_ranges
 
 MIN_FIRST_HOUR = 6
+MAX_SCALE_STEP_MINUTES = 30
 _PERIOD_KEY_PATTERN = re.compile(r"(.{1,14}?)[ :=(-]+(?=\d{1,2}[:.]\d\d|\d{1,2} ?[ap]m)", re.IGNORECASE)
 
 
@@ -29,6 +31,12 @@ class TimeAxis:
     @property
     def span(self) -> Span:
         return enclose_spans(period.span for period in self.periods)
+
+    @property
+    def is_scale(self) -> bool:
+        """Whether a class is a block over several headings, as on a calendar or a sheet of half-hour rows."""
+        durations = [period.time.end - period.time.start for period in self.periods if period.time]
+        return self.is_continuous or (bool(durations) and median(durations) <= MAX_SCALE_STEP_MINUTES)
 
     @property
     def margin(self) -> float:

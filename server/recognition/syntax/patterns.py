@@ -12,6 +12,7 @@ CODE = (
     r"|[A-Z]?\d{5,}[A-Z]?"  # 22616
     r"|[A-Z][a-z]{1,3}[A-Z]?-?\d{3,4})"  # Math101
 )
+COURSE_TITLE_PATTERN = re.compile(r"[A-Z]{2,9} ?-?\d{2,5}[A-Z]{0,2}(?:$| ?[-:] ?[A-Z]| [A-Z][a-z])")
 _GROUP = r"[A-HPST][1-9]"
 # In "B1, B2" both groups share a class, whereas in "B1, B2-OS" the second starts one.
 _FURTHER_GROUP = rf"{_GROUP}\b(?![ :-]+(?!LAB)[A-Z]{{2}})"
@@ -57,7 +58,7 @@ _NOISE_ALTERNATIVES = (
     r"(?i:\bw(?:ee)?ks?\b[ :]*\d[\d, -]*)",
     r"(?i:\bsec(?:tion|t)?(?:[ .:-]+(?:[a-z]\d{0,2}|\d+[a-z]?)|\d+\w*)\b|\bterm [a-z]\b)",
     r"(?i:\(?\b(?:in[ -]person|(?:online )?a?synchronous|face[ -]to[ -]face)\b\)?)",
-    r"(?i:\btime ?:|\b\d+ (?:more|credits?|units?)\b)",
+    r"(?i:\b(?:time|(?:subject|course|module)(?: name| code| title)?) ?:|\b\d+ (?:more|credits?|units?)\b)",
     r"[<\u2190]-*|-*[>\u2192]|-{2,}|[*=]+|_{2,}",
 )
 NOISE_PATTERN = re.compile("|".join(_NOISE_ALTERNATIVES))

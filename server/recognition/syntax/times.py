@@ -25,7 +25,7 @@ _PERIOD_NUMBER_PATTERN = re.compile(
     r"(?:(?:period|hour|lecture|lect?|slot|session|p|l|h)[ .-]*)?(\d{1,2}|[ivx]+)[ .]*(?:st|nd|rd|th)?"
     r"(?: ?(?:period|hour|hr|lecture))?"
 )
-_COMPACT_TIMES_PATTERN = re.compile(r"(?:(?:0[6-9]|1\d)[0-5][05] ?){1,2}")
+_COMPACT_TIMES_PATTERN = re.compile(r"(?:(?:0?[6-9]|1\d)[0-5][05] ?){1,2}")
 _ORDINALS = ("first", "second", "third", "fourth", "fifth", "sixth", "seventh", "eighth", "ninth", "tenth")
 
 

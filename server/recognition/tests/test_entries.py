@@ -86,3 +86,11 @@ def test_free_slots_of_an_erp_grid_are_not_classes():
 @pytest.mark.parametrize("text", ["LUNCH BREAK", "R E C E S S", "X", "---", "No class", "Library", "Free"])
 def test_break_or_empty_marker_is_not_a_class(text):
     assert read_subjects("Maths", text) == ["Maths"]
+
+
+def test_dashes_separate_wrapped_fields_when_most_cells_have_them():
+    assert read_fields("Linear\nAlgebra - Demo\nTeacher - A-101") == [("Linear Algebra", "A-101", "Demo Teacher", None)]
+
+
+def test_field_labels_are_not_part_of_the_values():
+    assert read_fields("Subject: Physics\nFaculty: RK\nRoom No.: 12") == [("Physics", "12", "RK", None)]

@@ -92,3 +92,24 @@ def test_table_with_a_row_for_each_course_takes_times_from_its_cells():
         "1 11:00-12:00 MA 102",
         "2 14:00-15:00 MA 102",
     ]
+
+
+def test_arrow_through_empty_cells_extends_the_class():
+    canvas = render_table([HEADER, ["Mon", "", "OS Lab", ""], ["Tue", "CN", "", ""]])
+    canvas.draw.line((240, 158, 415, 158), fill="black", width=2)
+    canvas.draw.line((515, 158, 690, 158), fill="black", width=2)
+
+    assert describe_entries(interpret_page(canvas.to_page()))[0] == "1 09:00-12:00 OS Lab"
+
+
+def test_line_across_a_calendar_block_does_not_divide_it():
+    canvas = render_calendar([(0, 9, 11, "Maths"), (1, 12, 13, "Physics")])
+    canvas.draw.line((110, 200, 770, 200), fill="red", width=2)
+
+    assert describe_entries(interpret_page(canvas.to_page()))[0] == "1 09:00-11:00 Maths"
+
+
+def test_unreadable_last_weekday_is_restored_when_its_subjects_recur():
+    rows = [HEADER, ["Mon", "OS", "CN", ""], ["Tue", "CN", "", ""], ["", "OS", "", "CN"]]
+
+    assert describe_entries(read_table(rows))[-1] == "3 11:00-12:00 CN"

@@ -17,7 +17,7 @@ from recognition.vision.rules import Rules
 MIN_CONFIDENCE = 0.5
 MIN_MISSED_TEXT_CONFIDENCE = 0.8
 # In a doubtful reading, an accent is a speck or the tail of the line above.
-MIN_ACCENT_CONFIDENCE = 0.97
+MIN_ACCENT_CONFIDENCE = 0.99
 MAX_MISSED_BOX_COUNT = 60
 MAX_TOTAL_LENGTH_TEXT_HEIGHTS = 2500
 _DASH_PATTERN = re.compile("[\u2010-\u2015\u2212\u4e00~]")
