@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { openUserDocuments } from '../sync/userSession'
@@ -208,4 +210,17 @@ test('manual entry starts from the current timetable and not from the unsaved sc
 
   expect(screen.getByText('2 classes a week')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Save timetable' })).toBeDisabled()
+})
+
+test("a new term resets the editor to that term's timetable", async () => {
+  await launchWithDraft([{}], { timetable: buildTimetable({ slots: [buildSlot(), buildSlot({ weekday: 2 })] }) })
+  await pressByRole('button', /^\W*Scan$/)
+  await pressByRole('button', 'Enter manually')
+  const timetable = buildTimetable({ id: randomUUID(), slots: [buildSlot()] })
+  const { account, timetables } = buildStudentData({ timetable, account: { role: 'maintainer' } })
+
+  mockApi({ 'GET /sync': () => replyWithJson({ cursor: '2', isSnapshot: true, account, timetables, records: [] }) })
+  await advanceTime(30_000)
+
+  expect(screen.getByText('1 class a week')).toBeOnTheScreen()
 })
