@@ -42,7 +42,7 @@ function DayRows({ days }: { days: DaySchedule[] }) {
           key={date}
           title={formatDate(date)}
           subtitle={[...new Set(occurrences.map(({ subject }) => subject.name))].join(', ')}
-          action={<Chip tone="info" label={formatClassCount(occurrences.length)} />}
+          trailing={<Chip tone="info" label={formatClassCount(occurrences.length)} />}
         />
       ))}
       {unlistedCount > 0 && <ListRow title={`And ${formatCount(unlistedCount, 'more day')} with classes`} />}

@@ -21,7 +21,8 @@ function ClassRow({ row, subject, isOverlapping, onPress }: ClassRowProps) {
   const { formatTime } = useTimeFormat()
   const times = isTimedRow(row)
     ? { start: formatTime(row.start), end: formatTime(row.end) }
-    : { start: `P${row.period ?? ''}`, end: 'No time' }
+    : { start: row.period === null ? '?' : `P${row.period}` }
+  const details = describeSlotDetails(row) || (row.needsReview && 'Hard to read in the photo')
   const trailing = (row.needsReview || isOverlapping) && (
     <View style={styles.chips}>
       {row.needsReview && <Chip label="Check" tone="warning" icon="eye-outline" />}
@@ -33,7 +34,7 @@ function ClassRow({ row, subject, isOverlapping, onPress }: ClassRowProps) {
     <TimeRow
       {...times}
       title={subject?.name ?? ''}
-      subtitle={describeSlotDetails(row) || (row.needsReview ? 'Hard to read in the photo' : undefined)}
+      subtitle={joinDetails(!isTimedRow(row) && 'No time', details)}
       colour={subject?.colour ?? 'slate'}
       trailing={trailing}
       onPress={onPress}

@@ -5,6 +5,7 @@ import { sizes, spacing } from '../theme/tokens'
 import { Pressable } from './Pressable'
 import { Text } from './Text'
 import { useFontScale } from './useFontScale'
+import { useNeedsStackedLayout } from './useNeedsStackedLayout'
 import type { TextTone } from './useTextColor'
 
 export type RowContentProps = {
@@ -37,11 +38,12 @@ export function RowLayout({
   ...pressableProps
 }: RowLayoutProps) {
   const textMinWidth = sizes.rowTextMinWidth * useFontScale()
+  const isStacked = useNeedsStackedLayout()
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={[styles.text, { flexBasis: textMinWidth }]}>
+        <View style={[styles.text, { flexBasis: isStacked ? '100%' : textMinWidth }]}>
           <Text variant="rowTitle" tone={titleTone}>
             {title}
           </Text>
