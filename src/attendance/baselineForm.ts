@@ -31,11 +31,14 @@ export const baselineFormSchema = z
 
 export type BaselineFormValues = z.input<typeof baselineFormSchema>
 
-export function createBaselineFormValues(baseline: AttendanceBaseline | null, today: LocalDate): BaselineFormValues {
+export function createBaselineFormValues(
+  baseline: AttendanceBaseline | null,
+  defaultDate: LocalDate,
+): BaselineFormValues {
   return {
     attendedCount: String(baseline?.attendedCount ?? ''),
     heldCount: String(baseline?.heldCount ?? ''),
-    baselineDate: baseline?.baselineDate ?? today,
+    baselineDate: baseline?.baselineDate ?? defaultDate,
   }
 }
 

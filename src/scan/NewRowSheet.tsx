@@ -2,13 +2,13 @@ import { useStore } from '@tanstack/react-form'
 import { useState } from 'react'
 
 import { useServices } from '../services/ServicesContext'
-import { ButtonRow } from '../timetable/ButtonRow'
 import { SlotFormFields } from '../timetable/SlotFormFields'
 import { applySlotForm, getNewSlotFormValues, type SlotFormValues } from '../timetable/slotFormValues'
 import type { TimetableDraft } from '../timetable/timetableDraft'
 import { type SlotSubmitOptions, useSlotForm } from '../timetable/useSlotForm'
 import { Banner } from '../ui/Banner'
 import { Button } from '../ui/Button'
+import { ButtonRow } from '../ui/ButtonRow'
 import { FormSheet } from '../ui/FormSheet'
 
 type Props = {

@@ -7,7 +7,7 @@ import { BaselineDateWarning } from '../attendance/BaselineDateWarning'
 import { baselineFormSchema, createBaselineFormValues } from '../attendance/baselineForm'
 import { BaselinePreview } from '../attendance/BaselinePreview'
 import { selectSubjectAttendance } from '../attendance/subjectAttendance'
-import { selectSubjectBaseline } from '../attendance/subjectBaseline'
+import { selectNextSubjectIdWithoutBaseline, selectSubjectBaseline } from '../attendance/subjectBaseline'
 import { useSaveBaseline } from '../attendance/useSaveBaseline'
 import { DiscardChangesGuard } from '../navigation/DiscardChangesGuard'
 import type { StackScreenProps } from '../navigation/routeParams'
@@ -16,6 +16,7 @@ import { spacing } from '../theme/tokens'
 import { DateField } from '../time/DateField'
 import { useToday } from '../time/useClock'
 import { Button } from '../ui/Button'
+import { ButtonRow } from '../ui/ButtonRow'
 import { Screen } from '../ui/Screen'
 import { Text } from '../ui/Text'
 import { TextField } from '../ui/TextField'
@@ -33,9 +34,11 @@ export function BaselineScreen({ navigation, route }: StackScreenProps<'Baseline
   const subject = useStudentData((data) => selectSubjectAttendance(data, route.params.subjectId)?.subject)
   const subjectId = subject?.id ?? route.params.subjectId
   const baseline = useStudentData((data) => selectSubjectBaseline(data, subjectId))
+  const nextSubjectId = useStudentData((data) => selectNextSubjectIdWithoutBaseline(data, subjectId))
   const saveBaseline = useSaveBaseline(subjectId)
-  const [defaultValues] = useState(() => createBaselineFormValues(baseline, today))
+  const [defaultValues] = useState(() => createBaselineFormValues(baseline, route.params.defaultDate ?? today))
   const [isSaved, setIsSaved] = useState(false)
+  const [opensNext, setOpensNext] = useState(false)
 
   async function submitBaseline(nextBaseline: AttendanceBaseline | null): Promise<void> {
     setIsSaved(await saveBaseline(nextBaseline))
@@ -52,16 +55,42 @@ export function BaselineScreen({ navigation, route }: StackScreenProps<'Baseline
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting)
 
   useEffect(() => {
-    if (isSaved) navigation.goBack()
-  }, [isSaved, navigation])
+    if (!isSaved) return
+    if (opensNext && nextSubjectId)
+      navigation.replace('Baseline', { subjectId: nextSubjectId, defaultDate: values.baselineDate })
+    else navigation.goBack()
+  }, [isSaved, opensNext, nextSubjectId, values.baselineDate, navigation])
+
+  function submitForm(options: { opensNext: boolean }): void {
+    setOpensNext(options.opensNext)
+    void form.handleSubmit()
+  }
+
+  function removeBaseline(): void {
+    setOpensNext(false)
+    void submitBaseline(null)
+  }
+
+  const isBusy = isSubmitting || isSaved
+  const footer = (
+    <ButtonRow>
+      {nextSubjectId && (
+        <Button
+          variant="secondary"
+          label="Save and next"
+          disabled={isBusy}
+          onPress={() => submitForm({ opensNext: true })}
+        />
+      )}
+      <Button label="Save totals" loading={isBusy} onPress={() => submitForm({ opensNext: false })} />
+    </ButtonRow>
+  )
 
   return (
-    <Screen
-      title="Match college record"
-      subtitle={subject?.name}
-      onBack={navigation.goBack}
-      footer={<Button label="Save totals" loading={isSubmitting || isSaved} onPress={() => void form.handleSubmit()} />}
-    >
+    <Screen title="Match college record" onBack={navigation.goBack} footer={footer}>
+      <Text role="heading" variant="headline">
+        {subject?.name}
+      </Text>
       <Text variant="callout" tone="muted">
         Started mid-term, or does your college show other figures? Enter its totals and Rollbell counts on from there.
       </Text>
@@ -96,9 +125,7 @@ export function BaselineScreen({ navigation, route }: StackScreenProps<'Baseline
         Marks from this date on are added to the totals. Earlier marks are kept and not counted.
       </Text>
       <BaselinePreview subjectId={subjectId} values={values} />
-      {baseline && (
-        <Button variant="text" tone="danger" label="Remove these totals" onPress={() => void submitBaseline(null)} />
-      )}
+      {baseline && <Button variant="text" tone="danger" label="Remove these totals" onPress={removeBaseline} />}
       <DiscardChangesGuard isActive={isDirty && !isSaved} />
     </Screen>
   )

@@ -121,6 +121,41 @@ describe('Match college record', () => {
     expect(screen.getAllByText('In college record')).toHaveLength(2)
   })
 
+  describe('with a second subject', () => {
+    const physics = buildSubject({ name: 'Physics' })
+    const timetable = {
+      subjects: [DEFAULT_SUBJECT, physics],
+      slots: [slot, buildSlot({ subjectId: physics.id, weekday: 2 })],
+    }
+
+    async function saveAndOpenNext() {
+      await renderHistory({ timetable })
+      await enterTotals('8', '12')
+      await pressByRole('button', /^Held before, /)
+      fireEvent.changeText(screen.getByTestId('picker'), '2027-01-08')
+      await pressByRole('button', 'Save and next')
+    }
+
+    test('Save and next opens an empty form for that subject', async () => {
+      await saveAndOpenNext()
+
+      expect(screen.getByRole('heading', { name: 'Physics' })).toBeOnTheScreen()
+      expect(screen.getByLabelText('Classes held')).toHaveDisplayValue('')
+    })
+
+    test('Save and next keeps the date', async () => {
+      await saveAndOpenNext()
+
+      expect(screen.getByRole('button', { name: 'Held before, Fri 8 Jan' })).toBeOnTheScreen()
+    })
+
+    test('the last subject without totals offers no Save and next', async () => {
+      await saveAndOpenNext()
+
+      expect(screen.queryByRole('button', { name: 'Save and next' })).toBeNull()
+    })
+  })
+
   describe('with totals from two weeks ago', () => {
     const subjectPreferences = [buildSubjectPreference({ baseline: { ...baseline, baselineDate: '2026-12-28' } })]
 

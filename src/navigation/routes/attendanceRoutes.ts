@@ -2,9 +2,10 @@ import { BaselineScreen } from '../../screens/BaselineScreen'
 import { CatchUpScreen } from '../../screens/CatchUpScreen'
 import { EarlierTermsScreen } from '../../screens/EarlierTermsScreen'
 import { SubjectHistoryScreen } from '../../screens/SubjectHistoryScreen'
+import type { LocalDate } from '../../time/calendar'
 
 export type AttendanceParams = {
-  Baseline: { subjectId: string }
+  Baseline: { subjectId: string; defaultDate?: LocalDate }
   CatchUp: { subjectId?: string } | undefined
   EarlierTerms: undefined
   SubjectHistory: { subjectId: string }

@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { sizes, spacing } from '../theme/tokens'
-import { useFontScale } from '../ui/useFontScale'
+import { useFontScale } from './useFontScale'
 
 /** Buttons side by side, so that a pinned footer leaves room for the form above the keyboard. */
 export function ButtonRow({ children }: { children: ReactNode }) {
