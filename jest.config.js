@@ -13,6 +13,8 @@ const createPlatformProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Without a limit a worker grows past 1.5 GB, and freeing that can exceed the 500 ms that Jest allows for its exit.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     {
       ...sharedOptions,
