@@ -7,13 +7,13 @@ from recognition.content.spelling import fold_spellings
 from recognition.layout.cells import Layout
 from recognition.layout.detection import detect_layouts
 from recognition.page import Page
-from recognition.review import is_class_timetable
+from recognition.review import has_several_subjects, is_class_timetable
 
 
 def interpret_page(page: Page) -> list[Entry]:
     """Return the classes of the layout that explains the most of `page`, in order of weekday and time."""
     candidates = [_read_layout(layout, page.text_height) for layout in detect_layouts(page) if layout.cells]
-    entries = _combine_candidates(candidates)
+    entries = _combine_candidates([entries for entries in candidates if has_several_subjects(entries)])
     if not is_class_timetable(page, entries):
         return []
     return sorted(

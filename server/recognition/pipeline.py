@@ -24,6 +24,7 @@ class OcrTimetableRecognizer:
 
 
 def create_slots(entries: list[Entry], transform: PageTransform) -> list[RecognizedSlot]:
+    bounding_boxes = transform.to_bounding_boxes([entry.cell.box for entry in entries])
     return [
         RecognizedSlot(
             weekday=entry.cell.weekday,
@@ -36,7 +37,7 @@ def create_slots(entries: list[Entry], transform: PageTransform) -> list[Recogni
             teacher=entry.teacher,
             group=entry.group,
             needs_review=needs_review,
-            bounding_box=transform.to_bounding_box(entry.cell.box),
+            bounding_box=bounding_box,
         )
-        for entry, needs_review in zip(entries, flag_low_confidence(entries), strict=True)
+        for entry, needs_review, bounding_box in zip(entries, flag_low_confidence(entries), bounding_boxes, strict=True)
     ]

@@ -17,12 +17,16 @@ _EXAM_PATTERN = re.compile(
 )
 
 
+def has_several_subjects(entries: Sequence[Entry]) -> bool:
+    return len({entry.label for entry in entries}) >= MIN_SUBJECT_COUNT
+
+
 def is_class_timetable(page: Page, entries: Sequence[Entry]) -> bool:
     """Return False for tables that also set text against days and times: opening hours, menus and date sheets."""
     page_text = "\n".join(line.text for line in page.lines)
     label_count = len({entry.label for entry in entries})
     is_menu = "breakfast" in page_text.lower() and "dinner" in page_text.lower()
-    return label_count >= MIN_SUBJECT_COUNT and not is_menu and not _is_date_sheet(page_text, entries, label_count)
+    return has_several_subjects(entries) and not is_menu and not _is_date_sheet(page_text, entries, label_count)
 
 
 def _is_date_sheet(page_text: str, entries: Sequence[Entry], label_count: int) -> bool:

@@ -8,6 +8,7 @@ from recognition.page import Page, enclose_lines
 from recognition.vision.arrays import FloatArray, find_runs
 
 MIN_FILL_CONTRAST = 18
+MAX_TINT_CONTRAST = 40
 MAX_GRID_LINE_THICKNESS = 4
 
 
@@ -30,6 +31,9 @@ def find_fill_span(page: Page, block: Block, axis: Axis, background: FloatArray)
     if contrast < MIN_FILL_CONTRAST:
         return None
     is_fill = (np.abs(strip - fill).max(axis=2) < min(contrast / 2, 30)).mean(axis=1) > 0.3
+    # A pale colour along most of the day is a banded row or today's column.
+    if contrast < MAX_TINT_CONTRAST and is_fill.mean() > 0.4:
+        return None
     is_fill[text_span.expand(-0.3 * page.text_height).to_slice()] = True
     if block.is_bounded:
         # A gradient changes colour within the block's outline, but never to the background.

@@ -132,7 +132,8 @@ def format_time(minutes: int) -> str:
 def _scan_times(text: str) -> list[WrittenTime]:
     if not re.search(r"\d", text):
         return []
-    # Both substitutions keep the length of `text`, so the indexes stay valid.
+    # A column's edge often clips the last zero. Like the other substitutions, restoring it moves no index.
+    text = re.sub(r"(?<=\d:[0-5])$", "0", text)
     text = DATE_PATTERN.sub(lambda match: match[0] if _has_clock_shape(match) else "#" * len(match[0]), text)
     text = _MISREAD_DIGIT_PATTERN.sub(lambda match: match[0].translate(str.maketrans("OoIl", "0011")), text)
     return [

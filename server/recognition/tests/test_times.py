@@ -55,3 +55,7 @@ def test_course_section_is_not_a_time_range():
 @pytest.mark.parametrize("heading", ["3", "III", "3rd", "Third Period", "Period 3", "P3"])
 def test_period_number_is_read_in_each_notation(heading):
     assert parse_period_number(heading) == 3
+
+
+def test_clipped_last_zero_is_restored():
+    assert read_headings("13:00-14:2") == ["13:00-14:20"]

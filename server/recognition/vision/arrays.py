@@ -26,5 +26,6 @@ def measure_text_height(quads: Quads) -> float:
 
 def find_runs(is_set: NDArray[np.bool_]) -> list[Span]:
     """Return the index ranges in which `is_set` is True."""
-    edges = np.flatnonzero(np.diff(is_set, prepend=False, append=False))
+    padded = np.concatenate(([False], is_set, [False]))
+    edges = np.flatnonzero(padded[1:] != padded[:-1])
     return [Span(start, end) for start, end in edges.reshape(-1, 2).tolist()]

@@ -1,5 +1,6 @@
 """Straightens the image, crops it to its text and scales it to a standard text height."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 import cv2
@@ -37,13 +38,13 @@ class PageTransform:
     def to_image(self, points: FloatArray) -> FloatArray:
         return self.warp.invert(points / self.scale + self.origin)
 
-    def to_bounding_box(self, box: Box) -> BoundingBox:
-        """Return where `box` lies in the input image, before its quarter turns."""
-        corners = np.array([(x, y) for x in (box.x.start, box.x.end) for y in (box.y.start, box.y.end)])
-        xs, ys = np.clip(self.to_image(corners) / self.image_size, 0, 1).T
+    def to_bounding_boxes(self, boxes: Sequence[Box]) -> list[BoundingBox]:
+        """Return where `boxes` lie in the input image, before its quarter turns."""
+        corners = [(x, y) for box in boxes for x in (box.x.start, box.x.end) for y in (box.y.start, box.y.end)]
+        points = np.clip(self.to_image(np.reshape(corners, (-1, 4, 2))) / self.image_size, 0, 1)
         for _ in range(self.quarter_turn_count):
-            xs, ys = 1 - ys, xs
-        return BoundingBox(float(xs.min()), float(ys.min()), float(np.ptp(xs)), float(np.ptp(ys)))
+            points = np.stack([1 - points[..., 1], points[..., 0]], axis=-1)
+        return [BoundingBox(*values) for values in np.hstack([points.min(axis=1), np.ptp(points, axis=1)]).tolist()]
 
 
 @dataclass(frozen=True)

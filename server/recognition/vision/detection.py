@@ -11,7 +11,7 @@ from recognition.vision.ink import find_ink_rows
 from recognition.vision.ocr import OcrEngine
 
 DETECTION_PIXEL_COUNT = 750_000
-MAX_DETECTION_PIXEL_COUNT = 2_000_000
+MAX_DETECTION_PIXEL_COUNT = 1_800_000
 MAX_DETECTION_SCALE = 2.0
 MIN_SCALE_GAIN = 1.2
 # Ink heights in detector pixels: below the minimum, the detector joins neighbouring lines and misses short ones.
@@ -19,7 +19,7 @@ MIN_INK_HEIGHT = 6.5
 TARGET_INK_HEIGHT = 10
 INK_SAMPLE_COUNT = 60
 ORIENTATION_SAMPLE_COUNT = 4
-UPRIGHT_CONFIDENCE = 0.97
+UPRIGHT_CONFIDENCE = 0.95
 
 
 @dataclass(frozen=True)

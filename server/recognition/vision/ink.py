@@ -19,7 +19,8 @@ def find_ink_rows(gray_crop: Pixels) -> list[Span]:
     contrast = np.abs(gray_crop[:, 2:].astype(np.int16) - gray_crop[:, :-2])
     if contrast.size == 0:
         return []
-    stroke_counts = (contrast > 0.35 * np.percentile(contrast, 98)).sum(axis=1)
+    high_index = contrast.size * 98 // 100
+    stroke_counts = (contrast > 0.35 * np.partition(contrast, high_index, axis=None)[high_index]).sum(axis=1)
     # A rule through the crop adds the same count to every row.
     stroke_counts -= stroke_counts.min()
     return find_runs(stroke_counts > 0.2 * stroke_counts.max())
@@ -34,7 +35,7 @@ def fit_box_to_ink(gray_pixels: Pixels, box: Box, text_height: float) -> list[Bo
     if not 1 <= len(inner_rows) <= 2 or max_height < 0.2 * text_height:
         return [box]
     spans = [Span(box.y.start + row.start, box.y.start + row.end) for row in inner_rows]
-    margin = INK_MARGIN * max_height / len(spans)
+    margin = INK_MARGIN * max_height / 2 if len(spans) == 2 else INK_MARGIN * max(max_height, 0.6 * text_height)
     return [Box(box.x, span.expand(margin + 1).intersect(box.y)) for span in spans]
 
 

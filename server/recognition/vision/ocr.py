@@ -9,7 +9,6 @@ import cv2
 import numpy as np
 from rapidocr import RapidOCR
 from rapidocr.ch_ppocr_det import TextDetOutput
-from rapidocr.ch_ppocr_rec import TextRecOutput
 
 from recognition.vision.arrays import Pixels, Quads
 
@@ -18,8 +17,9 @@ DETECTOR_STRIDE = 32
 RECOGNIZER_HEIGHT = 48
 # Recognition time is proportional to crop width, and Latin text stays legible when condensed.
 CONDENSED_WIDTH_SCALE = 0.8
-EXPANDED_WIDTH_SCALE = 1.25
-CERTAIN_CONFIDENCE = 0.95
+EXPANDED_WIDTH_SCALE = 1.1
+CERTAIN_CONFIDENCE = 0.94
+MAX_REREAD_ASPECT_RATIO = 11
 MAX_RECOGNIZER_WIDTH = 2400
 
 _COMMON_PARAMETERS = {
@@ -76,7 +76,8 @@ class OcrEngine:
 
     def _read_crop(self, crop: Pixels) -> Reading:
         reading = self._read_at_width(crop, CONDENSED_WIDTH_SCALE)
-        if reading.confidence >= CERTAIN_CONFIDENCE:
+        # The long lines are titles and notes, which are not worth a second reading.
+        if reading.confidence >= CERTAIN_CONFIDENCE or crop.shape[1] > MAX_REREAD_ASPECT_RATIO * crop.shape[0]:
             return reading
         stretched_crop = cv2.normalize(crop, np.empty(0), 0, 255, cv2.NORM_MINMAX)
         return max(
@@ -86,7 +87,7 @@ class OcrEngine:
     def _read_at_width(self, crop: Pixels, width_scale: float) -> Reading:
         width = round(crop.shape[1] / crop.shape[0] * RECOGNIZER_HEIGHT * width_scale)
         resized_crop = resize_pixels(crop, min(max(width, 8), MAX_RECOGNIZER_WIDTH), RECOGNIZER_HEIGHT)
-        output = cast(TextRecOutput, self._recognizer(resized_crop))
+        output = self._recognizer.recognize_txt([resized_crop])
         return Reading(output.txts[0], output.scores[0]) if output.txts else Reading("", 0)
 
 

@@ -7,7 +7,9 @@ from itertools import accumulate, pairwise
 import cv2
 
 from recognition.geometry import Axis, Box, Span
-from recognition.page import Page, TextLine
+from recognition.page import Page, TextLine, enclose_lines
+from recognition.syntax.times import find_times
+from recognition.syntax.weekdays import DATE_PATTERN, parse_weekday_label
 from recognition.vision.arrays import Pixels
 from recognition.vision.deskew import DeskewedImage
 from recognition.vision.ink import find_missed_text, fit_box_to_ink
@@ -19,6 +21,8 @@ MIN_MISSED_TEXT_CONFIDENCE = 0.8
 # In a doubtful reading, an accent is a speck or the tail of the line above.
 MIN_ACCENT_CONFIDENCE = 0.99
 MAX_MISSED_BOX_COUNT = 60
+MAX_SHORT_ASPECT_RATIO = 7
+MIN_GRID_DAY_COUNT = 4
 MAX_TOTAL_LENGTH_TEXT_HEIGHTS = 2500
 _DASH_PATTERN = re.compile("[\u2010-\u2015\u2212\u4e00~]")
 # The model also knows Chinese and pictographs, which it returns for icons, arrows and stamps.
@@ -36,11 +40,28 @@ def recognize_text(image: DeskewedImage, rules: Rules, engine: OcrEngine) -> Pag
         )
     ]
     missed_boxes = find_missed_text(gray_pixels, image.text_boxes, rules, image.text_height)[:MAX_MISSED_BOX_COUNT]
-    lines = [
-        *_read_boxes(image, _limit_total_length(detected_boxes), rules, engine, MIN_CONFIDENCE),
-        *_read_boxes(image, missed_boxes, rules, engine, MIN_MISSED_TEXT_CONFIDENCE),
-    ]
+    boxes = _limit_total_length(detected_boxes)
+    long_boxes = [box for box in boxes if box.x.length > MAX_SHORT_ASPECT_RATIO * box.y.length]
+    lines = _read_boxes(image, [box for box in boxes if box not in long_boxes], rules, engine, MIN_CONFIDENCE)
+    title_end = _find_title_end(lines, image.text_height)
+    lines += _read_boxes(image, [box for box in long_boxes if box.y.center > title_end], rules, engine, MIN_CONFIDENCE)
+    lines += _read_boxes(image, missed_boxes, rules, engine, MIN_MISSED_TEXT_CONFIDENCE)
     return Page(tuple(lines), rules, image.text_height, image.pixels)
+
+
+def _find_title_end(short_lines: list[TextLine], text_height: float) -> float:
+    """Return the position above which long lines are a letterhead or a browser's bars, and need not be read."""
+    day_lines = [line for line in short_lines if len(line.text) > 2 and parse_weekday_label(line.text)]
+    # The title tells an exam date sheet from a dated week.
+    has_dates = sum(bool(DATE_PATTERN.search(line.text)) for line in short_lines) >= 2
+    if len({parse_weekday_label(line.text) for line in day_lines}) < MIN_GRID_DAY_COUNT or has_dates:
+        return 0
+    day_span = enclose_lines(day_lines).y
+    range_tops = [line.box.y.start for line in short_lines if len(find_times(line.text)) >= 2]
+    # With days as rows and no short time range, the long lines above them may be the time headings.
+    if day_span.length > 2 * text_height and sum(top < day_span.start for top in range_tops) < MIN_GRID_DAY_COUNT:
+        return 0
+    return min([day_span.start, *range_tops]) - 1.5 * text_height
 
 
 def _limit_total_length(boxes: list[Box]) -> list[Box]:

@@ -25,7 +25,9 @@ class Rules:
     @staticmethod
     def from_masks(vertical_mask: Pixels, horizontal_mask: Pixels) -> "Rules":
         return Rules(
-            cv2.bitwise_or(vertical_mask, horizontal_mask), cv2.integral(vertical_mask), cv2.integral(horizontal_mask).T
+            cv2.bitwise_or(vertical_mask, horizontal_mask),
+            cv2.integral(vertical_mask),
+            cv2.integral(cv2.transpose(horizontal_mask)),
         )
 
     def measure_coverage(self, axis: Axis, perpendicular_span: Span) -> FloatArray:
