@@ -1,22 +1,30 @@
 from collections.abc import Mapping
 from typing import Any
 
+from django.db import connection
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User
 from accounts.selectors import load_account
 from core.transactions import read_from_one_snapshot
 from sync.cursor import Cursor
-from timetables.models import Enrollment, Timetable
+from timetables.models import Timetable
 from timetables.selectors import load_timetables
 
 RECORD_FIELDS = ("slot_id", "date", "subject_id", "start", "end", "status", "logged_at")
+# Every poll runs this, and compiling it from a QuerySet takes longer than executing it.
+TIMETABLE_REVISIONS_SQL = """
+    SELECT count(*), coalesce(sum((SELECT revision FROM timetables_timetable WHERE id = enrollment.timetable_id)), 0)
+    FROM timetables_enrollment AS enrollment WHERE user_id = %s
+"""
 
 
 def read_cursor(user: User) -> Cursor:
     """Costs one query, because the user's own revisions come with the row that authentication loads."""
-    revisions = list(Enrollment.objects.filter(user_id=user.id).values_list("timetable__revision", flat=True))
-    return Cursor(user.sync_epoch, len(revisions), user.account_revision, sum(revisions), user.record_revision)
+    with connection.cursor() as database_cursor:
+        database_cursor.execute(TIMETABLE_REVISIONS_SQL, [user.id])
+        enrollment_count, timetable_revision = database_cursor.fetchone()
+    return Cursor(user.sync_epoch, enrollment_count, user.account_revision, timetable_revision, user.record_revision)
 
 
 def load_new_records(user: User, previous: Cursor, current: Cursor) -> list[Mapping[str, Any]]:
