@@ -34,6 +34,7 @@ _DETECTOR_PARAMETERS = {
     # A minimum of one stride leaves the choice of scale to `detect_text`.
     "Det.limit_side_len": DETECTOR_STRIDE,
     "Det.box_thresh": 0.4,
+    "EngineConfig.onnxruntime.enable_cpu_mem_arena": True,
     "EngineConfig.onnxruntime.intra_op_num_threads": THREAD_COUNT,
 }
 _RECOGNIZER_PARAMETERS = {
@@ -71,8 +72,11 @@ class OcrEngine:
 
     def read_crops(self, crops: Sequence[Pixels]) -> list[Reading]:
         """Return the text of each crop, which must hold one horizontal line."""
+        # Starting with the widest crops lets the threads finish together.
+        indexes = sorted(range(len(crops)), key=lambda index: crops[index].shape[1], reverse=True)
         with ThreadPoolExecutor(THREAD_COUNT) as executor:
-            return list(executor.map(self._read_crop, crops))
+            futures = {index: executor.submit(self._read_crop, crops[index]) for index in indexes}
+        return [futures[index].result() for index in range(len(crops))]
 
     def _read_crop(self, crop: Pixels) -> Reading:
         reading = self._read_at_width(crop, CONDENSED_WIDTH_SCALE)
