@@ -1,4 +1,3 @@
-import struct
 from io import BytesIO
 from uuid import UUID
 
@@ -43,9 +42,6 @@ def convert_to_png(upload: File[bytes]) -> bytes:
         raise ApiError(ErrorCode.IMAGE_TOO_LARGE, str(error)) from error
     except InvalidImageError as error:
         raise ApiError(ErrorCode.INVALID_IMAGE, "image is not a complete JPEG, PNG or WebP file.") from error
-    # Pillow raises these when it rewrites an EXIF block whose tags have the wrong types.
-    except (AttributeError, LookupError, TypeError, struct.error) as error:
-        raise ApiError(ErrorCode.INVALID_IMAGE, "image has malformed EXIF metadata.") from error
     output = BytesIO()
     image.save(output, "PNG", compress_level=1)
     return output.getvalue()

@@ -128,12 +128,12 @@ def test_unsupported_file_is_refused(member_client, content):
     assert get_error(create_scan(member_client, content)) == (400, "invalid_image")
 
 
-def test_exif_tag_of_the_wrong_type_is_not_a_server_error(member_client):
+def test_exif_tag_of_the_wrong_type_is_accepted(member_client):
     orientation = struct.pack(">HHIH2x", ExifTags.Base.Orientation, 3, 1, 6)
     resolution_as_text = struct.pack(">HHI4s", ExifTags.Base.XResolution, 2, 3, b"72")
     exif = b"Exif\0\0MM\0*" + struct.pack(">IH", 8, 2) + orientation + resolution_as_text + bytes(4)
 
-    assert create_scan(member_client, encode_image(image_format="JPEG", exif=exif)).status_code < 500
+    assert create_scan(member_client, encode_image(image_format="JPEG", exif=exif)).status_code == 202
 
 
 @pytest.mark.parametrize(("byte_count", "expected_status"), [(TEN_MEGABYTES, 202), (TEN_MEGABYTES + 1, 413)])
