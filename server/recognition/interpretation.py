@@ -4,7 +4,7 @@ from recognition.content.entries import Entry, parse_cells
 from recognition.content.legend_reading import read_legend
 from recognition.content.resolution import resolve_legend
 from recognition.content.spelling import fold_spellings
-from recognition.layout.cells import Layout
+from recognition.layout.cells import Cell, Layout
 from recognition.layout.detection import detect_layouts
 from recognition.page import Page
 from recognition.review import has_several_subjects, is_class_timetable
@@ -28,15 +28,16 @@ def _read_layout(layout: Layout, text_height: float) -> list[Entry]:
 
 
 def _combine_candidates(candidates: list[list[Entry]]) -> list[Entry]:
-    """Take the candidate with the most cells, and add any grid that continues its week."""
+    """Take the candidate with the most cells, and add any grid that continues its week or its days."""
     entries: list[Entry] = []
     for candidate in sorted(candidates, key=lambda entries: len({entry.cell for entry in entries}), reverse=True):
-        weekdays = {entry.cell.weekday for entry in entries}
-        is_new = not any(entry.cell.weekday in weekdays or _overlaps_any(entry, entries) for entry in candidate)
+        is_new = not any(_is_conflicting(entry.cell, other.cell) for entry in candidate for other in entries)
         if not entries or (is_new and not any(entry.cell.is_single_class for entry in candidate)):
             entries += candidate
     return entries
 
 
-def _overlaps_any(entry: Entry, entries: list[Entry]) -> bool:
-    return any(other.cell.box.contains_center(entry.cell.box) for other in entries)
+def _is_conflicting(cell: Cell, other: Cell) -> bool:
+    """Return whether two cells claim the same part of the page or of the week."""
+    is_other_time = cell.time is not None and other.time is not None and not cell.time.overlaps(other.time)
+    return other.box.contains_center(cell.box) or (cell.weekday == other.weekday and not is_other_time)

@@ -73,7 +73,6 @@ def _has_conflict(entry: Entry, entries: Sequence[Entry]) -> bool:
         other.cell.time is not None
         and other.cell != entry.cell
         and (other.cell.weekday, other.group) == (entry.cell.weekday, entry.group)
-        and other.cell.time.start < time.end
-        and time.start < other.cell.time.end
+        and time.overlaps(other.cell.time)
         for other in entries
     )

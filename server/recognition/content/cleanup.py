@@ -9,45 +9,29 @@ from statistics import mode
 from rapidfuzz import fuzz
 
 from recognition.content.breaks import drop_breaks
+from recognition.content.notations import expand_notations
 from recognition.layout.cells import PARAGRAPH_BREAK, Cell
-from recognition.syntax.patterns import CODE
+from recognition.syntax.patterns import CODE, TITLE
 from recognition.syntax.words import has_academic_word, is_person_name
 
-# University ERPs print "slot-course-type-room" in a taken slot, and the slot's name alone in a free one.
-# Some put the slot's name third.
-_SLOT_NOTATION_PATTERN = re.compile(
-    r"(?:[A-Z]{1,3}\d{1,2}-)?(?P<code>[A-Z]{3,4}\d{3,4}[A-Z]?)-(?P<type>[A-Z]{2,3})-(?:[A-Z]{1,3}\d{1,2}-(?=[A-Z]{2}))?"
-    r"(?P<room>[A-Z]*\d?-?[A-Z]*\d+[A-Z]?)"
-)
 _LEADING_NUMBER_PATTERN = re.compile(r"^\d{1,2}[.)]?\s*(?=[A-Za-z&]{3}[^\d]*$)")
 _LINE_LABEL_PATTERN = re.compile(r"^([A-F]|[A-Z][1-9]) ?[:-] ?(?=[A-Za-z]{2})", re.MULTILINE)
 _WRAPPED_NUMBER_PATTERN = re.compile(r"^([A-Z]{2,5})\s(\d{3,4}[A-Z]?)(?=[\s-]+(?:\d|\w{5}|L[Ee][Cc]))")
+_WRAPPED_TITLE_PATTERN = re.compile(rf"(\b{TITLE}(?: ?[A-Z]\.)?)(?<=\.)\n(?=[A-Z](?:\.|[a-z]))")
 _FIELD_SEPARATOR_PATTERNS = (re.compile(r"(?<=[A-Za-z.]) - ?(?![IV]+\b)"), re.compile(r", ?(?![^()]*\))"))
 MIN_BOILERPLATE_SIMILARITY = 80
-_LAB_SLOT_TYPES = ("LO", "ELA")
 _MIN_CODE_COUNT = 2
 
 
 def clean_cells(cells: Sequence[Cell]) -> list[Cell]:
-    cells = drop_breaks(_rewrite_slot_notation(cells))
+    cells = drop_breaks(expand_notations(cells))
     texts = _remove_leading_numbers(_remove_class_name(_remove_common_first_line([cell.text for cell in cells])))
+    texts = [_WRAPPED_TITLE_PATTERN.sub(r"\1 ", text) for text in texts]
     texts = _join_wrapped_course_numbers(_move_leading_teachers(_split_running_text(texts)))
     codes = {code for text in texts for code in re.findall(CODE, text)}
     return [
         replace(cell, text=_mark_groups(_correct_group_digits(_join_wrapped_codes(text, codes))))
         for cell, text in zip(cells, texts, strict=True)
-    ]
-
-
-def _rewrite_slot_notation(cells: Sequence[Cell]) -> Sequence[Cell]:
-    matches = [
-        (cell, match) for cell in cells if (match := _SLOT_NOTATION_PATTERN.search(re.sub(r"\s", "", cell.text)))
-    ]
-    if len(matches) < 3:
-        return cells
-    return [
-        replace(cell, text=f"{match['code']}{' Lab' * (match['type'] in _LAB_SLOT_TYPES)}\nRoom: {match['room']}")
-        for cell, match in matches
     ]
 
 

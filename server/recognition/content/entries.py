@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from statistics import mode
 
 from recognition.content.cleanup import clean_cells
 from recognition.content.conventions import infer_conventions
@@ -11,10 +12,11 @@ from recognition.content.parallel import split_parallel_classes
 from recognition.content.roles import ClassFields, assign_roles
 from recognition.layout.cells import Cell
 from recognition.syntax.fields import split_chunks
-from recognition.syntax.words import is_non_class
+from recognition.syntax.words import is_non_class, normalize_shape
 
 MAX_SUBJECT_LENGTH = 80
 WHOLE_SECTION_GROUP_COUNT = 3
+MIN_COMMON_NAME_CODE_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -48,7 +50,17 @@ def parse_cells(cells: Sequence[Cell], legend: Legend) -> list[Entry]:
         parts = [chunks] if cell.is_single_class else split_parallel_classes(chunks, conventions)
         classes = [assign_roles(part, conventions) for part in parts]
         entries += _create_entries(cell, _distribute_shared_fields(classes))
-    return [entry for entry in entries if _is_class(entry)]
+    return _remove_common_name([entry for entry in entries if _is_class(entry)])
+
+
+def _remove_common_name(entries: list[Entry]) -> list[Entry]:
+    """Remove a name that stands beside most course codes, since it is a label or the programme and not a subject."""
+    shape = mode([normalize_shape(entry.name) for entry in entries] or [""])
+    named_entries = [entry for entry in entries if entry.code and normalize_shape(entry.name) == shape]
+    code_count = len({entry.code for entry in named_entries})
+    if code_count < MIN_COMMON_NAME_CODE_COUNT or len(named_entries) < 0.6 * len(entries):
+        return entries
+    return [replace(entry, name="") if entry in named_entries else entry for entry in entries]
 
 
 def _distribute_shared_fields(classes: list[ClassFields]) -> list[ClassFields]:

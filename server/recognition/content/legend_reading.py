@@ -13,7 +13,8 @@ from recognition.syntax.patterns import CODE, TITLE
 from recognition.syntax.words import has_academic_word, is_abbreviation, is_initials, is_person_name
 
 _SEGMENT_SEPARATOR_PATTERN = re.compile(
-    r"[:=()\[\]]"
+    r"[:=()\[\];|]"
+    r"|,(?= ?[A-Z&]{2,6} ?[:=-])"  # a comma before the next key
     r"|(?: -+|- |-(?=[A-Z]{2,5}$))(?! *(?:[IV\d]+\b|[A-Z]$))"  # a dash, except that of "Maths - II"
     rf"|(?<![A-Za-z\d])({CODE})(?![A-Za-z\d])"
     rf"|(?={TITLE} ?[A-Z])"

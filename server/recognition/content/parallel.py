@@ -36,7 +36,12 @@ def _starts_class(chunk: Chunk, current: list[Chunk], following: Sequence[Chunk]
         return False
     if conventions.is_subject(chunk.head.text):
         return not conventions.legend.is_same_course(chunk.head.text, heads[0].text)
-    return _is_written_as_class(chunk, chunk.head.text, current, conventions)
+    # Beside one group's class, a further class would name its group too.
+    lacks_group = any(earlier.has(Kind.GROUP) for earlier in current) and not any(
+        later.has(Kind.GROUP) for later in following
+    )
+    is_below_group = lacks_group and chunk.separator is Separator.LINE
+    return not is_below_group and _is_written_as_class(chunk, chunk.head.text, current, conventions)
 
 
 def _is_parallel_code(code: Field, first_head: Field, conventions: Conventions) -> bool:

@@ -18,7 +18,7 @@ from recognition.syntax.words import (
     normalize_shape,
 )
 
-_CLASS_KIND_PATTERN = re.compile(r"(?i)workshop|seminar|studio|theory|class|lesson|secondary|[LTP]")
+_CLASS_KIND_PATTERN = re.compile(r"(?i)workshop|seminar|studio|theory|class|lesson|[LTP]")
 _SHORT_CODE_PATTERN = re.compile(r"[A-Z]{2,5} \d{1,2}[A-Z]{0,2}")
 
 

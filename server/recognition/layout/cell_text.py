@@ -6,6 +6,7 @@ from itertools import pairwise
 
 from recognition.layout.cells import PARAGRAPH_BREAK
 from recognition.page import TextLine, merge_rows
+from recognition.syntax.times import extract_time_range
 
 LARGE_PRINT_RATIO = 1.25
 
@@ -19,6 +20,16 @@ def format_cell_text(lines: Sequence[TextLine], text_height: float) -> str:
         if is_larger and all(re.match(r"[A-Za-z]{2}", line.text) for line in large_lines):
             return _join_rows(large_lines, text_height) + PARAGRAPH_BREAK + _join_rows(small_lines, text_height)
     return _join_rows(lines, text_height)
+
+
+def split_timed_classes(text: str) -> list[str]:
+    """Split a cell that gives several time ranges. Each class has as many lines above its range as the first has."""
+    rows = text.split("\n")
+    timed_indexes = [index for index, row in enumerate(rows) if extract_time_range(row)[0]]
+    starts = [index - timed_indexes[0] for index in timed_indexes]
+    parts = ["\n".join(rows[start:end]) for start, end in pairwise([*starts, len(rows)])]
+    has_names = all(re.search(r"[A-Za-z]{2}", extract_time_range(part)[1]) for part in parts)
+    return parts if len(parts) > 1 and has_names else [text]
 
 
 def _is_larger_print(line: TextLine, other: TextLine) -> bool:

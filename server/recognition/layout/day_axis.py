@@ -13,9 +13,12 @@ from recognition.page import Page, enclose_lines
 
 @dataclass(frozen=True)
 class DayBand:
+    """`further_weekdays` have the same classes as `weekday`, as under the heading "MWF"."""
+
     weekday: int
     span: Span
     heading_span: Span
+    further_weekdays: tuple[int, ...] = ()
 
 
 @dataclass(frozen=True)
@@ -45,7 +48,7 @@ def _create_day_axis(page: Page, headings: Sequence[DayHeading], axis: Axis) -> 
     body_span = Span(heading_span.start, heading_span.end + 15 * page.text_height)
     spans = calculate_bands(page, [heading.line for heading in headings], axis, body_span)
     bands = tuple(
-        DayBand(heading.weekday, span, heading.line.box.get_span(axis))
+        DayBand(heading.weekday, span, heading.line.box.get_span(axis), heading.further_weekdays)
         for heading, span in zip(headings, _close_gaps(spans, page.text_height), strict=True)
     )
     return DayAxis(axis, bands, heading_box, is_uncertain=any(heading.is_day_order for heading in headings))

@@ -11,10 +11,18 @@ from rapidfuzz import fuzz
 from recognition.geometry import Axis, Box, Span, group_aligned
 from recognition.page import Page, TextLine, enclose_lines, group_by_cell, join_text
 from recognition.syntax.times import parse_period_number
-from recognition.syntax.weekdays import WEEKDAY_NAMES, parse_day_order, parse_weekday_initial, parse_weekday_label
+from recognition.syntax.weekdays import (
+    WEEKDAY_NAMES,
+    parse_day_code_label,
+    parse_day_order,
+    parse_weekday_initial,
+    parse_weekday_label,
+)
 
 MIN_INITIAL_COUNT = 4
 MIN_MISREAD_SIMILARITY = 60
+# OCR has no context to tell a lone "O" or "I" from a digit.
+_LETTERS_BY_DIGIT = str.maketrans("01", "OI")
 
 
 @dataclass(frozen=True)
@@ -24,6 +32,7 @@ class DayHeading:
     weekday: int
     line: TextLine
     is_day_order: bool = False
+    further_weekdays: tuple[int, ...] = ()
 
 
 def find_day_heading_runs(page: Page, axis: Axis) -> list[list[DayHeading]]:
@@ -34,13 +43,35 @@ def find_day_heading_runs(page: Page, axis: Axis) -> list[list[DayHeading]]:
     runs = _split_runs(named_headings + _find_initials(lines, axis), axis) or _split_runs(
         numbered_headings or _find_day_order_column(lines), axis
     )
-    return [_restore_skipped_days(page, _add_misread_ends(page, run, axis), axis) for run in runs]
+    runs = [_restore_skipped_days(page, _add_misread_ends(page, run, axis), axis) for run in runs]
+    return runs + _find_day_code_runs(page.lines, axis)
+
+
+def _find_day_code_runs(lines: Sequence[TextLine], axis: Axis) -> list[list[DayHeading]]:
+    """Return runs such as MW, TTh, F. They name each weekday once, from Monday, unlike a course list's day column."""
+    headings = [
+        DayHeading(days[0], line, further_weekdays=days[1:])
+        for line in lines
+        if (days := parse_day_code_label(line.text))
+    ]
+    runs = []
+    for group in group_aligned(headings, lambda heading: heading.line.box.get_span(axis.perpendicular)):
+        group.sort(key=lambda heading: _get_center(heading, axis))
+        weekdays = [weekday for heading in group for weekday in (heading.weekday, *heading.further_weekdays)]
+        code_count = sum(bool(heading.further_weekdays) for heading in group)
+        if code_count >= 2 and len(set(weekdays)) == len(weekdays) and weekdays[0] == 1:
+            runs.append(group)
+    return runs
 
 
 def _join_stacked_letters(page: Page) -> list[TextLine]:
     """Return the words that are spelt downwards, one letter to a line."""
     stacks = group_by_cell(line for line in page.lines if len(line.text) == 1)
-    return [replace(stack[0], text=join_text(stack), box=enclose_lines(stack)) for stack in stacks if len(stack) >= 3]
+    return [
+        replace(stack[0], text=join_text(stack).translate(_LETTERS_BY_DIGIT), box=enclose_lines(stack))
+        for stack in stacks
+        if len(stack) >= 3
+    ]
 
 
 def _find_initials(lines: Sequence[TextLine], axis: Axis) -> list[DayHeading]:

@@ -1,24 +1,36 @@
 """Proposes the interpretations of a page."""
 
 import math
+from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
 from recognition.geometry import Axis, Span, group_aligned
 from recognition.layout.bands import find_gutter
 from recognition.layout.cells import Layout
-from recognition.layout.day_axis import find_day_axes
+from recognition.layout.day_axis import DayAxis, find_day_axes
 from recognition.layout.grid import detect_grid_layout
 from recognition.layout.lists import detect_list_layout
+from recognition.layout.time_headings import find_time_headings
 from recognition.page import Page, enclose_lines
 from recognition.syntax.weekdays import parse_weekday_label
 
 
 def detect_layouts(page: Page) -> list[Layout]:
     """Return a grid for each run of weekday headings, the page as one list, and the page as lists side by side."""
-    grids = [detect_grid_layout(page, days) for days in find_day_axes(page)]
+    axes = find_day_axes(page)
+    grids = [detect_grid_layout(page, _exclude_earlier_grids(page, days, axes)) for days in axes]
     panel_cells = tuple(cell for panel in _split_panels(page) for cell in detect_list_layout(panel).cells)
     return [*grids, detect_list_layout(page), Layout(panel_cells, ())]
+
+
+def _exclude_earlier_grids(page: Page, days: DayAxis, axes: Sequence[DayAxis]) -> DayAxis:
+    """Give a second grid its own time headings, if it has some, as an afternoon table under a morning one does."""
+    earlier_ends = [other.span.end for other in axes if other.axis is days.axis and other.span.end < days.span.start]
+    if not earlier_ends:
+        return days
+    separate_days = replace(days, header_start=max(earlier_ends))
+    return separate_days if len(find_time_headings(page, separate_days)) >= 2 else days
 
 
 def _split_panels(page: Page) -> list[Page]:

@@ -8,7 +8,7 @@ from dataclasses import replace
 
 from recognition.geometry import Axis, Box, Span, enclose_boxes
 from recognition.layout.blocks import Block, find_blocks
-from recognition.layout.cell_text import format_cell_text
+from recognition.layout.cell_text import format_cell_text, split_timed_classes
 from recognition.layout.cells import PARAGRAPH_BREAK, Cell, Layout
 from recognition.layout.day_axis import DayAxis
 from recognition.layout.extents import correct_extents
@@ -20,6 +20,7 @@ from recognition.syntax.patterns import CODE
 from recognition.syntax.words import has_academic_word
 
 MIN_CHARACTER_CONFIDENCE = 0.95
+_ARROW_PATTERN = re.compile(r"\W*[<>\u2190\u2192]\W*")
 _ROW_GROUP_PATTERN = re.compile(r"(?:(?:group|gr|batch|sec(?:tion)?)[ .-]*)?([A-H]\d?|G ?-?\d)", re.IGNORECASE)
 
 
@@ -31,12 +32,12 @@ def detect_grid_layout(page: Page, days: DayAxis) -> Layout:
 
 def _read_section(page: Page, days: DayAxis) -> list[Cell]:
     times = parse_time_axis(page, days)
+    # Without time headings, day codes are a column of a course list.
+    if times is None and any(band.further_weekdays for band in days.bands):
+        return []
     time_axis = days.axis.perpendicular
     heading_end = days.heading_box.get_span(time_axis).end
-    time_span = times.span if times else Span(heading_end, math.inf)
-    if times and times.is_continuous and time_axis is Axis.Y:
-        # A scrolled calendar shows blocks above its first visible heading.
-        time_span = Span(max(heading_end, time_span.start - times.periods[0].span.length), time_span.end)
+    time_span = _find_body_span(times, time_axis, heading_end)
     day_lines = [line for line in page.lines if days.span.contains(line.box.get_span(days.axis).center)]
     body_lines = [line for line in day_lines if time_span.contains(line.box.get_span(time_axis).center)]
     stub_lines = [line for line in day_lines if heading_end < line.box.get_span(time_axis).center < time_span.start]
@@ -44,9 +45,26 @@ def _read_section(page: Page, days: DayAxis) -> list[Cell]:
     if times:
         blocks = correct_extents(page, blocks, days, times)
     cells = _merge_subcells(
-        [cell for block in blocks if (cell := _create_cell(block, days, times, stub_lines, page.text_height))]
+        [
+            cell
+            for block in blocks
+            for text in split_timed_classes(format_cell_text(block.lines, page.text_height))
+            if (cell := _create_cell(block, text, days, times, stub_lines, page.text_height))
+        ]
     )
-    return [_add_row_course(page, cell, days) for cell in cells] if times is None and days.axis is Axis.X else cells
+    if times is None and days.axis is Axis.X:
+        cells = [_add_row_course(page, cell, days) for cell in cells]
+    further_weekdays = {band.weekday: band.further_weekdays for band in days.bands}
+    return [replace(cell, weekday=day) for cell in cells for day in (cell.weekday, *further_weekdays[cell.weekday])]
+
+
+def _find_body_span(times: TimeAxis | None, time_axis: Axis, heading_end: float) -> Span:
+    """Return the extent of the cells along `time_axis`, which excludes the day headings even where no rule does."""
+    if times is None:
+        return Span(heading_end, math.inf)
+    # A scrolled calendar shows blocks above its first visible heading.
+    margin = times.periods[0].span.length if times.is_continuous and time_axis is Axis.Y else 0
+    return Span(max(heading_end, times.span.start - margin), times.span.end)
 
 
 def _add_row_course(page: Page, cell: Cell, days: DayAxis) -> Cell:
@@ -65,25 +83,25 @@ def _add_row_course(page: Page, cell: Cell, days: DayAxis) -> Cell:
 
 def _is_stray_mark(line: TextLine, body_lines: Sequence[TextLine]) -> bool:
     """Return whether `line` is a break's vertical label, or an arrowhead or speck read as one character."""
-    if line.is_vertical or len(line.text) > 1:
-        return line.is_vertical
+    if line.is_vertical or _ARROW_PATTERN.fullmatch(line.text):
+        return True
+    if len(line.text) > 1:
+        return False
     # A digit ends a name such as "Maths 2", and means nothing on its own.
     surroundings = Box(line.box.x.expand(line.box.y.length / 2), line.box.y.expand(line.box.y.length / 2))
     follows_text = any(
         other.box.x.start < line.box.x.start and surroundings.overlaps(other.box) for other in body_lines
     )
     return (
-        line.confidence < MIN_CHARACTER_CONFIDENCE
-        or line.text in ".-:*<>"
-        or (line.text.isdigit() and not follows_text)
+        line.confidence < MIN_CHARACTER_CONFIDENCE or line.text in ".-:*" or (line.text.isdigit() and not follows_text)
     )
 
 
 def _create_cell(
-    block: Block, days: DayAxis, times: TimeAxis | None, stub_lines: Sequence[TextLine], text_height: float
+    block: Block, text: str, days: DayAxis, times: TimeAxis | None, stub_lines: Sequence[TextLine], text_height: float
 ) -> Cell | None:
     subrow_label = _find_subrow_label(block, days, stub_lines)
-    placement = place_block(block, format_cell_text(block.lines, text_height), times, subrow_label, text_height)
+    placement = place_block(block, text, times, subrow_label, text_height)
     if placement is None:
         return None
     group_match = _ROW_GROUP_PATTERN.fullmatch(subrow_label)

@@ -44,6 +44,10 @@ class ListColumns:
     columns: tuple[_Column, ...] = ()
     heading_lines: frozenset[TextLine] = frozenset()
 
+    @property
+    def lacks_course(self) -> bool:
+        return bool(self.columns) and not any(column.role is _Role.COURSE for column in self.columns)
+
     def format_record(self, lines: Sequence[TextLine]) -> str:
         """Return the text of one record. It starts with a paragraph break if its course columns are empty."""
         lines = [line for line in lines if line.text]

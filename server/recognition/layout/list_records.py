@@ -1,5 +1,6 @@
 """Finds the records of a list. Each is anchored on a time range."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import pairwise
@@ -8,6 +9,8 @@ from recognition.geometry import Span, group_aligned
 from recognition.page import Page, TextLine, enclose_lines
 from recognition.syntax.patterns import COURSE_TITLE_PATTERN
 from recognition.syntax.times import TimeRange, extract_time_range, find_times
+
+_MEETING_SEPARATOR_PATTERN = re.compile(r"(?<=[\d)Mm]) ?[,;] ?")
 
 
 @dataclass(frozen=True)
@@ -30,6 +33,13 @@ def find_anchors(page: Page) -> list[Anchor]:
             anchors.append(anchor)
             remaining_lines = [other for other in remaining_lines if other not in anchor.source_lines]
     return anchors
+
+
+def split_meetings(anchor: Anchor) -> list[Anchor]:
+    """Return an anchor for each item of a line such as "Mon 9:00-10:00, Wed 11:00-12:00", or else `anchor`."""
+    items = _MEETING_SEPARATOR_PATTERN.split(" ".join(line.text for line in anchor.source_lines))
+    meetings = [meeting for item in items if (meeting := _create_anchor((replace(anchor.line, text=item),)))]
+    return meetings if len(meetings) > 1 else [anchor]
 
 
 def _create_anchor(lines: tuple[TextLine, ...]) -> Anchor | None:
@@ -58,6 +68,18 @@ def find_record_spans(page: Page, anchors: Sequence[Anchor]) -> list[Span]:
         cell = anchor.line.cell.y
         is_own_cell = sum(cell.contains(span.center) for span in spans) == 1 and cell.length < 10 * page.text_height
         records.append(cell if is_own_cell else Span(start, end).intersect(cell))
+    return records
+
+
+def exclude_titles(page: Page, anchors: Sequence[Anchor], spans: Sequence[Span]) -> list[Span]:
+    """Cut each of `spans` at the course titles that stand on rows of their own above and below its anchor."""
+    rows = group_aligned(page.lines, lambda line: line.box.y)
+    titles = [line.box.y for line, *others in rows if not others and COURSE_TITLE_PATTERN.match(line.text)]
+    records = []
+    for anchor, span in zip(anchors, spans, strict=True):
+        starts = [title.end for title in titles if title.center < anchor.line.box.y.start]
+        ends = [title.start for title in titles if title.center > anchor.line.box.y.end]
+        records.append(Span(max([span.start, *starts]), min([span.end, *ends])))
     return records
 
 

@@ -10,6 +10,7 @@ from recognition.syntax.words import has_academic_word
 
 _BRACKETED_QUALIFIER_PATTERN = re.compile(r"[LTP]|TH|PR|TU|Th|Pr|(?i:theory)")
 _BRACKETED_ROOM_PATTERN = re.compile(r"(?i:.*lab[ -]*(?:\d+|[IV]+)|[a-z]+ lab)|[A-Z]{2,3}[ -]?\d{1,2}|[A-Z][a-z]+: .+")
+_TRAILING_LAB_PATTERN = re.compile(r"(?i:\blab)[ #-]*(?:\d{1,2}|[IV]+)\s*$")
 _PADDING = " -:.,/;'\"!?)]}"
 
 
@@ -85,6 +86,11 @@ def _classify_separator(text: str) -> Separator:
 def _parse_fields(text: str) -> list[Field]:
     if (match := FIELD_PATTERN.fullmatch(text.strip())) and match.lastgroup == "room_labelled":
         return [Field(Kind.ROOM, match["room_labelled"])]
+    if match := _TRAILING_LAB_PATTERN.search(text):
+        fields = _parse_fields(text[: match.start()])
+        # "Physics Lab 2" is a subject, but another field has ended the subject in "Physics (B1) Lab 2".
+        if any(field.can_name_subject and not following.can_name_subject for field, following in pairwise(fields)):
+            return [*fields, Field(Kind.ROOM, match[0].strip())]
     fields = []
     for index, part in enumerate(BRACKET_PATTERN.split(text)):
         is_bracketed = index % 2 == 1

@@ -7,12 +7,17 @@ from recognition.syntax.weekdays import DATE_PATTERN
 TITLE = r"(?:(?:Dr|Prof|Mrs?|Ms|Miss|Er|Engr|Shri|Smt|Sri|Sir)(?:\.|\b)|(?:DR|PROF|MRS?|MS|ER)\.|(?:DR|PROF|MRS?) )"
 CODE = (
     r"(?!(?:LEC|LAB|TUT|DIS|REC|SEC|ROOM)[ -]?\d)"
-    r"(?:[A-Z]{2,9}(?:[ -]| - )?\d{3,5}[A-Z]{0,2}"  # CS 201, MAT-121
+    r"(?:(?:P[CE]C?|OEC?|[BE]SC?|HSMC?|MC)[ -][A-Z]{1,4}[ -]?\d{3}[A-Z]?"  # PCC-CS501: a category, then the course
+    r"|[A-Z]{2,9}(?:[ -]| - )?\d{3,5}[A-Z]{0,2}"  # CS 201, MAT-121
+    r"|\d\d[A-Z]{2,4}-\d{3}"  # 21CSH-315
     r"|(?=(?:\d*[A-Z]){2})(?=(?:[A-Z]*\d){2})[A-Z\d]{5,}"  # 19CSE111, EC19P52
     r"|[A-Z]?\d{5,}[A-Z]?"  # 22616
     r"|[A-Z][a-z]{1,3}[A-Z]?-?\d{3,4})"  # Math101
 )
-COURSE_TITLE_PATTERN = re.compile(r"[A-Z]{2,9} ?-?\d{2,5}[A-Z]{0,2}(?:$| ?[-:] ?[A-Z]| [A-Z][a-z])")
+COURSE_TITLE_PATTERN = re.compile(
+    r"[A-Z]{2,9} ?-?\d{2,5}[A-Z]{0,2}(?:$| ?[-:] ?[A-Z]| [A-Z][a-z])"  # CS 201 - Algorithms
+    rf"|[A-Z].+ ?- ?{CODE} ?- ?\w{{1,4}}$"  # Algorithms - CS 201 - 001
+)
 _GROUP = r"[A-HPST][1-9]"
 # In "B1, B2" both groups share a class, whereas in "B1, B2-OS" the second starts one.
 _FURTHER_GROUP = rf"{_GROUP}\b(?![ :-]+(?!LAB)[A-Z]{{2}})"
@@ -25,7 +30,8 @@ _FIELD_ALTERNATIVES = (
     r"(?i:room(?: ?no\.?)?|venue|location|loc) ?:[ -]*(?P<room_labelled>.+)",
     r"(?:(?i:(?:class ?)?room|rm|r\.? ?no)[ .]*(?i:no)?[ .:#-]*|R ?[#:] ?|@ ?)"
     r"(?P<room_numbered>[A-Z]{0,4}[ -]?\d[\w.-]*)",
-    r"(?P<room_hall>(?:L[HT][A-Z]?|CR|NB|(?i:hall))[ -]?[A-Z]?\d[\w.-]*)",
+    r"(?P<room_hall>(?:L[HT][A-Z]?|CR|(?i:hall))[ -]?[A-Z]?\d[\w.-]*)",
+    r"(?P<room_lecture>(?i:lecture (?:hall|theat(?:er|re)|room))(?:[ -]*(?:[IVX]+|[A-Z]?-?\d+|[A-Z]))?)",
     r"(?i:batch|group|grp|gr)[ .:-]*(?P<group_labelled>[A-Z]?-?\d{1,2}|[A-Z]|I{1,3}|IV)",
     r"(?P<group_suffixed>[A-Z]\d?)[ -](?i:batch|group)",
     r"(?P<room_block>[A-Z]{1,3}\d ?-[A-Z]?\d{2,4}[A-Z]?|[A-Z]+_[A-Z]+-\d+|\d{1,2}[.-]\d{2,3}[A-Z]?(?<!\.00))",
@@ -59,6 +65,7 @@ _NOISE_ALTERNATIVES = (
     r"(?i:\bsec(?:tion|t)?(?:[ .:-]+(?:[a-z]\d{0,2}|\d+[a-z]?)|\d+\w*)\b|\bterm [a-z]\b)",
     r"(?i:\(?\b(?:in[ -]person|(?:online )?a?synchronous|face[ -]to[ -]face)\b\)?)",
     r"(?i:\b(?:time|(?:subject|course|module)(?: name| code| title)?) ?:|\b\d+ (?:more|credits?|units?)\b)",
+    rf"\b[Bb]y(?=\s{TITLE})|\b(?:in|at)(?=\s(?i:room)\b)",
     r"[<\u2190]-*|-*[>\u2192]|-{2,}|[*=]+|_{2,}",
 )
 NOISE_PATTERN = re.compile("|".join(_NOISE_ALTERNATIVES))

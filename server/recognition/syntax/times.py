@@ -49,6 +49,9 @@ class TimeRange:
     def is_plausible(self) -> bool:
         return MIN_CLASS_MINUTES <= self.end - self.start <= MAX_CLASS_MINUTES and 0 <= self.start < self.end < 2 * NOON
 
+    def overlaps(self, other: "TimeRange") -> bool:
+        return self.start < other.end and other.start < self.end
+
 
 def find_times(text: str) -> list[WrittenTime]:
     """Return the times in a heading. A bare number counts only as one end of a range."""
@@ -77,7 +80,7 @@ def extract_time_range(text: str, *, allows_bare_hours: bool = False) -> tuple[T
         is_adjacent = start.is_explicit and end.is_explicit and not text[start.end_index : end.start_index].strip()
         time_range = TimeRange(*resolve_times([start, end]))
         if is_clock and (is_adjacent or _is_range(text, start, end)) and time_range.is_plausible:
-            return time_range, f"{before.rstrip('( ')}\n{after.lstrip(') ')}"
+            return time_range, f"{before.rstrip('( ')}\n{after.lstrip('), ')}"
     return None, text
 
 

@@ -6,6 +6,16 @@ from functools import lru_cache
 from rapidfuzz.distance import Levenshtein
 
 WEEKDAY_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
+_TRANSLATED_WEEKS = (
+    "lundi mardi mercredi jeudi vendredi samedi dimanche",
+    "montag dienstag mittwoch donnerstag freitag samstag sonntag",
+    "lunes martes miércoles jueves viernes sábado domingo",
+    "lunedì martedì mercoledì giovedì venerdì sabato domenica",
+    "senin selasa rabu kamis jumat sabtu minggu",
+)
+_TRANSLATED_WEEKDAYS = {
+    name: weekday for week in _TRANSLATED_WEEKS for weekday, name in enumerate(week.split(), start=1)
+}
 _MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:[a-z]{0,5}(?:y|h|l|e|t|r))?\.?"
 DATE_PATTERN = re.compile(
     rf"\b\d{{1,2}}([/.-])\d{{1,2}}\1\d{{2,4}}\b|\b\d{{4}}-\d\d-\d\d\b"
@@ -29,7 +39,9 @@ def parse_weekday_label(text: str) -> int | None:
     """Return the weekday of a heading such as "MON", "Tues." or "Wed 12 Mar", allowing for one misread letter."""
     if _CLOCK_PATTERN.search(text):
         return None
-    label = text.lower().replace("m0n", "mon")
+    label = text.lower()
+    if translated_weekday := _TRANSLATED_WEEKDAYS.get(label.strip("0123456789 ,./")):
+        return translated_weekday
     letters = _LABEL_NOISE_PATTERN.sub("", re.sub(r"\(.*\)", "", label)) or _LABEL_NOISE_PATTERN.sub("", label)
     # Two letters and a bracket are a subject and its teacher.
     if len(letters) < 2 or (len(letters) == 2 and "(" in text):
@@ -63,6 +75,12 @@ def extract_day_code(text: str) -> tuple[tuple[int, ...], str]:
         return (), text
     match, weekdays = max(valid_matches, key=lambda pair: (len(pair[1]), len(pair[0][0].strip())))
     return weekdays, f"{text[: match.start()]} {text[match.end() :]}".strip()
+
+
+def parse_day_code_label(text: str) -> tuple[int, ...]:
+    """Return the weekdays of a label that holds a day code and no other word, such as "TTh" or "Days: Mon, Wed"."""
+    weekdays, remaining_text = extract_day_code(DATE_PATTERN.sub("", text))
+    return weekdays if remaining_text.lower().strip(" :,-") in ("", "day", "days") else ()
 
 
 def _parse_day_code(code: str) -> tuple[int, ...]:

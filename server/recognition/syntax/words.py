@@ -30,7 +30,8 @@ _BREAK_WORDS = ("break", "lunch", "recess", "interval", "tiffin", "lunchbreak", 
 _BREAK_PATTERN = re.compile(r"break(?![a-z]{3})|lunch|recess(?!ion)|tiffin|prayer|namaz|jumm?a")
 _NON_CLASS_PATTERN = re.compile(
     r"(?:x+|na|nil|none|null|tea|short|long|interval|free|off|dayoff|holiday|weekend|leisure|vacant|empty|assembly"
-    r"|no(?:class|classes|lecture|lectures|events?)|lib|library|sports?|games|selfstudy)"
+    r"|no(?:class|lecture|event|session)\w*|not(?:scheduled|allotted|assigned)"
+    r"|lib|library|sports?|games|selfstudy)"
     r"(?:day|hours?|hr|period|slot|time)?"
 )
 _CONFUSABLE_CHARACTERS = str.maketrans("oil|sbz", "0111582")

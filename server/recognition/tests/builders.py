@@ -38,3 +38,11 @@ def describe_entries(entries):
 
 def describe_slots(slots):
     return [f"{slot.weekday} {slot.start}-{slot.end} {slot.subject}" for slot in slots]
+
+
+def read_fields(*texts):
+    return [(entry.subject, entry.room, entry.teacher, entry.group) for entry in create_entries(*texts)]
+
+
+def read_subjects(*texts):
+    return [entry.subject for entry in create_entries(*texts)]

@@ -1,14 +1,6 @@
 import pytest
 
-from recognition.tests.builders import create_entries
-
-
-def read_fields(*texts):
-    return [(entry.subject, entry.room, entry.teacher, entry.group) for entry in create_entries(*texts)]
-
-
-def read_subjects(*texts):
-    return [entry.subject for entry in create_entries(*texts)]
+from recognition.tests.builders import create_entries, read_fields, read_subjects
 
 
 @pytest.mark.parametrize(
@@ -19,6 +11,14 @@ def read_subjects(*texts):
         ("B2: OS Lab (Lab-3)", ("OS Lab", "Lab-3", None, "B2")),
         ("CHEM 101-01\nLEC (71521)\nScience Hall 120", ("CHEM 101 LEC", "Science Hall 120", None, None)),
         ("<--- Mini Project --->", ("Mini Project", None, None, None)),
+        ("Database Lab (B1) Lab-2", ("Database Lab", "Lab-2", None, "B1")),
+        ("Physics Lab 2", ("Physics Lab 2", None, None, None)),
+        ("Physics Lab\n(Group-I)\nOptics Lab", ("Physics Lab", "Optics Lab", None, "I")),
+        ("Physics\nLecture Hall-II", ("Physics", "Lecture Hall-II", None, None)),
+        ("Physics by Dr. A. Teacher in Room 12", ("Physics", "12", "Dr. A. Teacher", None)),
+        ("Physics Dr. A.\nTeacher", ("Physics", None, "Dr. A. Teacher", None)),
+        ("PCC-CS501", ("PCC-CS501", None, None, None)),
+        ("21CSH-315", ("21CSH-315", None, None, None)),
         ("Prof. Ethics", ("Prof. Ethics", None, None, None)),
         ("UI/UX Design", ("UI/UX Design", None, None, None)),
     ],
@@ -77,13 +77,9 @@ def test_first_line_common_to_all_cells_is_not_the_subject():
     assert read_subjects(*texts) == ["Maths", "Physics", "English", "Drawing"]
 
 
-def test_free_slots_of_an_erp_grid_are_not_classes():
-    texts = ["A1-MAT1001-TH-AB101", "B1", "C1-PHY1001-TH-\nAB102", "TD2", "L3-CSE1001-LO-AB103"]
-
-    assert read_subjects(*texts) == ["MAT1001", "PHY1001", "CSE1001 Lab"]
-
-
-@pytest.mark.parametrize("text", ["LUNCH BREAK", "R E C E S S", "X", "---", "No class", "Library", "Free"])
+@pytest.mark.parametrize(
+    "text", ["LUNCH BREAK", "R E C E S S", "X", "---", "No class", "No classes scheduled", "Library", "Free"]
+)
 def test_break_or_empty_marker_is_not_a_class(text):
     assert read_subjects("Maths", text) == ["Maths"]
 
@@ -94,3 +90,7 @@ def test_dashes_separate_wrapped_fields_when_most_cells_have_them():
 
 def test_field_labels_are_not_part_of_the_values():
     assert read_fields("Subject: Physics\nFaculty: RK\nRoom No.: 12") == [("Physics", "12", "RK", None)]
+
+
+def test_name_beside_every_course_code_is_not_the_subject():
+    assert read_subjects("Regular CS301", "Regular CS302", "Regular CS303") == ["CS301", "CS302", "CS303"]

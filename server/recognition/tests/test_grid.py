@@ -2,7 +2,7 @@ import pytest
 
 from recognition.interpretation import interpret_page
 from recognition.tests.builders import describe_entries
-from recognition.tests.rendering import BORDERLESS, LIGHT, MERGED, render_calendar, render_table, transpose
+from recognition.tests.rendering import BORDERLESS, LIGHT, MERGED, Canvas, render_calendar, render_table, transpose
 
 HEADER = ["Day", "9-10", "10-11", "11-12"]
 
@@ -102,6 +102,13 @@ def test_arrow_through_empty_cells_extends_the_class():
     assert describe_entries(interpret_page(canvas.to_page()))[0] == "1 09:00-12:00 OS Lab"
 
 
+def test_arrowhead_read_as_text_does_not_stop_the_arrow():
+    canvas = render_table([HEADER, ["Mon", "OS Lab", "->", ""], ["Tue", "CN", "", ""]])
+    canvas.draw.line((335, 158, 500, 158), fill="black", width=2)
+
+    assert describe_entries(interpret_page(canvas.to_page()))[0] == "1 09:00-11:00 OS Lab"
+
+
 def test_line_across_a_calendar_block_does_not_divide_it():
     canvas = render_calendar([(0, 9, 11, "Maths"), (1, 12, 13, "Physics")])
     canvas.draw.line((110, 200, 770, 200), fill="red", width=2)
@@ -113,3 +120,42 @@ def test_unreadable_last_weekday_is_restored_when_its_subjects_recur():
     rows = [HEADER, ["Mon", "OS", "CN", ""], ["Tue", "CN", "", ""], ["", "OS", "", "CN"]]
 
     assert describe_entries(read_table(rows))[-1] == "3 11:00-12:00 CN"
+
+
+def test_day_code_heading_gives_its_classes_on_each_day():
+    rows = [["Time", "MW", "TTh"], ["9:00-10:00", "OS", ""], ["10:00-11:00", "", "CN"]]
+
+    entries = interpret_page(render_table(rows).to_page())
+
+    assert describe_entries(entries) == ["1 09:00-10:00 OS", "2 10:00-11:00 CN", "3 09:00-10:00 OS", "4 10:00-11:00 CN"]
+
+
+def test_cell_with_several_times_holds_several_classes():
+    rows = [["Day", "9-10", "10-12"], ["Mon", "OS", "Yoga\n10:00-10:45\nSeminar\n10:45-12:00"], ["Tue", "CN", ""]]
+
+    entries = interpret_page(render_table(rows).to_page())
+
+    assert describe_entries(entries)[1:3] == ["1 10:00-10:45 Yoga", "1 10:45-12:00 Seminar"]
+
+
+def test_afternoon_table_continues_the_days_of_the_morning_table():
+    canvas = Canvas(800, 500)
+    canvas.draw_table([["Day", "9-10", "10-11", "11-12"], ["Mon", "OS", "", ""], ["Tue", "CN", "", ""]], 40, 170, 52)
+    canvas.draw_table([["Day", "2-3", "3-4"], ["Mon", "", "AI"], ["Tue", "DM", ""]], 280, 170, 52)
+
+    entries = interpret_page(canvas.to_page())
+
+    assert describe_entries(entries) == ["1 09:00-10:00 OS", "1 15:00-16:00 AI", "2 09:00-10:00 CN", "2 14:00-15:00 DM"]
+
+
+def test_stacked_weekday_is_read_with_a_letter_misread_as_a_digit():
+    rows = [["Day", "9-10", "10-11"], ["M\n0\nN", "AI", ""], ["T\nU\nE", "OS", ""], ["W\nE\nD", "", "CN"]]
+
+    assert describe_entries(interpret_page(render_table(rows).to_page()))[0] == "1 09:00-10:00 AI"
+
+
+def test_day_heading_without_a_rule_beside_it_is_not_part_of_the_first_class():
+    canvas = render_table([HEADER, ["Mon", "OS", "", ""], ["Tue", "CN", "", ""]])
+    canvas.draw.line((210, 81, 210, 235), fill="white", width=3)
+
+    assert describe_entries(interpret_page(canvas.to_page())) == ["1 09:00-10:00 OS", "2 09:00-10:00 CN"]

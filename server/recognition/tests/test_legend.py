@@ -33,6 +33,12 @@ def test_line_gives_name_and_key(line):
     assert read_table_legend([[line]]).courses == (Course("Operating Systems", ("OPS",)),)
 
 
+def test_line_lists_several_courses_between_commas():
+    legend = read_table_legend([["MA: Maths, PH: Physics"]])
+
+    assert legend.courses == (Course("Maths", ("MA",)), Course("Physics", ("PH",)))
+
+
 def test_legends_side_by_side_keep_their_own_keys():
     legend = read_table_legend([["MAT", "Mathematics", "PHY", "Physics"]])
 

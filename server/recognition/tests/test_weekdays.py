@@ -8,6 +8,11 @@ def test_weekday_heading_is_read_in_each_notation(text):
     assert parse_weekday_label(text) == 3
 
 
+@pytest.mark.parametrize("text", ["Mercredi", "MITTWOCH", "Miércoles 12", "Mercoledì", "Rabu"])
+def test_full_weekday_name_is_read_in_other_languages(text):
+    assert parse_weekday_label(text) == 3
+
+
 @pytest.mark.parametrize("text", ["Day", "Theory", "SA (RK)", "Friday 2:00-2:40"])
 def test_other_text_is_not_a_weekday_heading(text):
     assert parse_weekday_label(text) is None
