@@ -17,7 +17,8 @@ const webServers: PlaywrightTestConfig['webServer'] = [
     name: 'API',
     command: [
       'dev/run-in-server.sh python manage.py prepare_database --recreate',
-      `dev/run-in-server.sh gunicorn config.wsgi --bind 127.0.0.1:${API_PORT} --threads 8 --no-control-socket`,
+      // With keep-alive, a request fails when it reuses a connection just as gunicorn closes it as idle.
+      `dev/run-in-server.sh gunicorn config.wsgi --bind 127.0.0.1:${API_PORT} --threads 8 --keep-alive 0`,
     ].join(' && '),
     env: serverEnvironment,
     url: `${API_URL}/health/ready`,
